@@ -1,0 +1,16 @@
+import * as z from 'zod/mini';
+
+export const itemSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  category: z.string(),
+  /** Paise for one `unit`. */
+  price: z.number(),
+  unit: z.string(),
+  photoId: z.nullable(z.string()),
+  inStock: z.boolean(),
+});
+export type Item = z.infer<typeof itemSchema>;
+
+/** The fields of an item that an owner types or imports. `category` may be empty. */
+export type ItemDetails = Pick<Item, 'name' | 'category' | 'price' | 'unit'>;

@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+import { LANGUAGES } from './language';
+import { MAX_PRICE_PAISE, MAX_QUANTITY } from './limits';
+
+// Excludes "/" and Firestore's reserved "__name__" form, so an id is always a valid path segment.
+export const idSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,63}$/));
+export const phoneSchema = z.string().check(z.regex(/^[6-9]\d{9}$/));
+export const languageSchema = z.enum(LANGUAGES);
+export const priceSchema = createIntegerSchema(1, MAX_PRICE_PAISE);
+export const quantitySchema = createIntegerSchema(1, MAX_QUANTITY);
+
+export const coordinatesSchema = z.object({
+  lat: z.number().check(z.gte(-90), z.lte(90)),
+  lng: z.number().check(z.gte(-180), z.lte(180)),
+});
+
+export function createIntegerSchema(minimum: number, maximum: number) {
+  return z.int().check(z.gte(minimum), z.lte(maximum));
+}
+
+/** The issue messages are keys of the `validation` translation resource. */
+export function createTextSchema(minLength: number, maxLength: number) {
+  return z
+    .string()
+    .check(
+      z.trim(),
+      z.minLength(minLength, minLength > 1 ? 'tooShort' : 'required'),
+      z.maxLength(maxLength, 'tooLong'),
+    );
+}
