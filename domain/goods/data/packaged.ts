@@ -1,0 +1,62 @@
+import type { GoodsTable } from './goodsTable';
+
+export const PACKAGED_TABLES: GoodsTable[] = [
+  {
+    category: 'snacks',
+    storeTypes: ['general'],
+    rows: [
+      ['Biscuits', 'बिस्कुट', '1 packet', 'biskut, biskit, cookies', 'cookie'],
+      ['Namkeen', 'नमकीन', '200 g', 'mixture'],
+      ['Potato Chips', 'आलू चिप्स', '1 packet', 'aloo chips, potato wafers', null, 'Chips'],
+      ['Bhujia', 'भुजिया', '200 g', 'aloo bhujia, sev', null, 'Namkeen'],
+      ['Rusk', 'रस्क', '1 packet', 'toast, टोस्ट', 'bread'],
+      ['Chocolate', 'चॉकलेट', '1 piece', 'choklet, choclate', 'chocolate-bar'],
+      ['Toffee', 'टॉफ़ी', '1 piece', 'candy', 'candy'],
+      ['Banana Chips', 'केले के चिप्स', '200 g', 'kela chips', null, 'Chips'],
+      ['Cake', 'केक', '1 piece', 'kek', 'shortcake'],
+      ['Popcorn', 'पॉपकॉर्न', '1 packet', 'pop corn', 'popcorn'],
+      ['Ice Cream', 'आइसक्रीम', '1 cup', 'आइस क्रीम', 'ice-cream'],
+    ],
+  },
+  {
+    category: 'packaged',
+    storeTypes: ['general'],
+    rows: [
+      ['Noodles', 'नूडल्स', '1 packet', 'instant noodles', 'steaming-bowl'],
+      [
+        'Tomato Ketchup',
+        'टमाटर सॉस',
+        '500 g',
+        'ketchup, tomato sauce, tamatar sauce, केचप, टोमैटो सॉस',
+        null,
+        'Sauce',
+      ],
+      ['Pickle', 'अचार', '400 g', 'achar', 'jar'],
+      ['Papad', 'पापड़', '200 g', 'papar, appalam'],
+      ['Jam', 'जैम', '200 g', 'fruit jam', 'jar'],
+      ['Pasta', 'पास्ता', '500 g', 'macaroni, मैकरोनी', 'spaghetti'],
+      ['Oats', 'ओट्स', '500 g', 'oatmeal', 'bowl-with-spoon'],
+      ['Corn Flakes', 'कॉर्न फ्लेक्स', '250 g', 'cereal', 'bowl-with-spoon'],
+      ['Ginger Garlic Paste', 'अदरक लहसुन पेस्ट', '100 g', 'adrak lahsun paste', 'jar'],
+      ['Vinegar', 'सिरका', '500 ml', 'sirka'],
+      ['Soy Sauce', 'सोया सॉस', '200 ml', 'soya sauce', null, 'Sauce'],
+      ['Peanut Butter', 'पीनट बटर', '350 g', 'moongfali makkhan', 'jar'],
+      ['Mayonnaise', 'मेयोनीज़', '250 g', 'mayo', 'jar'],
+      ['Tomato Puree', 'टमाटर प्यूरी', '200 g', 'tamatar puree'],
+    ],
+  },
+  {
+    category: 'drinks',
+    storeTypes: ['general'],
+    rows: [
+      ['Tea', 'चाय पत्ती', '250 g', 'chai, chai patti, tea leaves, tea powder', 'hot-beverage'],
+      ['Coffee', 'कॉफ़ी', '50 g', 'coffee powder, kafi', 'hot-beverage'],
+      ['Cold Drink', 'कोल्ड ड्रिंक', '750 ml', 'soft drink, cola'],
+      ['Drinking Water', 'पानी', '1 litre', 'pani, water, mineral water', 'droplet'],
+      ['Fruit Juice', 'जूस', '1 litre', 'juice', 'beverage-box'],
+      ['Soda', 'सोडा', '750 ml', 'club soda, soda water'],
+      ['Malt Drink', 'माल्ट ड्रिंक', '500 g', 'health drink'],
+      ['Sharbat', 'शरबत', '750 ml', 'squash, sherbet'],
+    ],
+  },
+];
