@@ -4,7 +4,7 @@ import type { TableLayout } from './layout';
 import { PriceListError } from './PriceListError';
 import { isPrice, parsePrice } from './priceText';
 import { createRow, hasContent, MAX_SOURCE_ROWS, type TableRow } from './table';
-import { splitTrailingUnit } from './unitText';
+import { splitLeadingUnit, splitTrailingUnit } from './unitText';
 
 type ChatCells = [name: string, price: string, unit: string];
 
@@ -46,11 +46,13 @@ function parseChatLine(rawLine: string): ChatCells {
   if (!parts || NOTICE.test(line) || TRAILING_DATE.test(line)) return [line, '', ''];
 
   const { label, separator, priceText } = parts;
-  const { name, unit } = splitTrailingUnit(label) ?? { name: label, unit: '' };
-  // "Chicken 65 - 180" separates its price explicitly. "Aloo 30-40" and "Aloo 30 40" do not.
+  const { name, unit } = splitTrailingUnit(label) ??
+    splitLeadingUnit(label) ?? { name: label, unit: '' };
+  const isRange = /\d[-–]$/.test(label + separator);
+  // A number in a name needs an explicit separator: "Chicken 65 - 180", but not "Aloo 30 40".
+  const hasNumber = /\d~?$| \d+ /.test(name);
   const isSeparated = /[:=–—-] /.test(separator) || parsePrice(priceText)?.hasCurrency;
-  const isRange = /\d(?:[-–]| to )$/.test(label + separator);
-  const isAmbiguous = isRange || EMBEDDED_PRICE.test(name) || (/\d~?$/.test(label) && !isSeparated);
+  const isAmbiguous = isRange || EMBEDDED_PRICE.test(name) || (hasNumber && !isSeparated);
   return isAmbiguous ? [line, line, ''] : [name, priceText, unit];
 }
 

@@ -2,23 +2,18 @@ import { maxBy } from 'es-toolkit';
 
 import type { PriceListColumns } from '../../../domain/priceList';
 import { filterByRole, hasMajority, type ColumnProfile } from './columnProfile';
+import { findUnitColumn } from './findUnitColumn';
 import type { HeaderRole } from './headerRoles';
 import { isPrice, parsePrice } from './priceText';
-import type { TableRow } from './table';
-import { findHeaderUnitName, findUnitNameColumn } from './unitColumn';
-import { parseUnit } from './unitText';
+import type { TableSections } from './splitHeader';
+import { isUnit } from './unitText';
 
 const PRICE_ROLES_BY_PRIORITY: HeaderRole[] = ['sellingPrice', 'price', 'mrp'];
-const STOCK_REPORT_TITLE = /stock|inventory|स्टॉक/i;
 
 export interface DetectedColumns {
   columns: PriceListColumns;
   /** Several columns could equally be the selling price, so `columns.price` is null. */
   isPriceAmbiguous: boolean;
-}
-
-function isUnit(cell: string): boolean {
-  return parseUnit(cell) !== null;
 }
 
 function isText(cell: string): boolean {
@@ -67,49 +62,6 @@ function findNameColumn(profiles: ColumnProfile[]): ColumnProfile | undefined {
   );
 }
 
-function findSizeColumn(profiles: ColumnProfile[]): ColumnProfile | undefined {
-  const hasUnitNames = findUnitNameColumn(profiles) !== undefined;
-  const statesUnit = (column: ColumnProfile) =>
-    hasMajority(column, isUnit) || findHeaderUnitName(column.header) !== undefined;
-  return (
-    filterByRole(profiles, 'packSize').find(
-      (column) => statesUnit(column) || hasUnitNames || hasMajority(column, isText),
-    ) ?? filterByRole(profiles, 'weight').find(statesUnit)
-  );
-}
-
-/** Returns the "Quantity" column if it holds pack sizes and not stock counts. */
-function findPackQuantityColumn(
-  profiles: ColumnProfile[],
-  titleRows: TableRow[],
-): ColumnProfile | undefined {
-  const [column] = filterByRole(profiles, 'quantity');
-  const isStockReport =
-    titleRows.some(({ cells }) => STOCK_REPORT_TITLE.test(cells.join(' '))) ||
-    profiles.some(({ header }) => /value|amount|total/i.test(header));
-  if (!column || isStockReport) return undefined;
-
-  // Stock is not counted in grams or millilitres, and is seldom exactly one.
-  const unitNames = findUnitNameColumn(profiles)?.samples ?? [];
-  const hasSmallUnits = [...column.samples, ...unitNames].some((cell) =>
-    / (?:g|ml)$/.test(parseUnit(cell) ?? ''),
-  );
-  const hasSingleUnits = column.samples.some((cell) => parseUnit(cell)?.startsWith('1 '));
-  return hasSmallUnits || hasSingleUnits ? column : undefined;
-}
-
-function findUnitColumn(
-  profiles: ColumnProfile[],
-  titleRows: TableRow[],
-): ColumnProfile | undefined {
-  return (
-    findSizeColumn(profiles) ??
-    findPackQuantityColumn(profiles, titleRows) ??
-    findUnitNameColumn(profiles) ??
-    profiles.find((column) => column.header === '' && hasMajority(column, isUnit))
-  );
-}
-
 function findCategoryColumn(
   profiles: ColumnProfile[],
   hasHeader: boolean,
@@ -121,8 +73,8 @@ function findCategoryColumn(
 }
 
 /** Chooses columns by their headers, and by their values where the headers do not decide. */
-export function detectColumns(profiles: ColumnProfile[], titleRows: TableRow[]): DetectedColumns {
-  const hasHeader = profiles.some(({ header }) => header !== '');
+export function detectColumns(profiles: ColumnProfile[], sections: TableSections): DetectedColumns {
+  const hasHeader = sections.headers.length > 0;
   const priceCandidates = findPriceCandidates(profiles, hasHeader);
   const isPriceAmbiguous = priceCandidates.length > 1;
   const nameColumn = findNameColumn(profiles);
@@ -132,7 +84,7 @@ export function detectColumns(profiles: ColumnProfile[], titleRows: TableRow[]):
     columns: {
       name: nameColumn?.index ?? null,
       price: isPriceAmbiguous ? null : (priceCandidates[0]?.index ?? null),
-      unit: findUnitColumn(otherColumns, titleRows)?.index ?? null,
+      unit: findUnitColumn(otherColumns, sections)?.index ?? null,
       category: findCategoryColumn(otherColumns, hasHeader)?.index ?? null,
     },
   };

@@ -14,6 +14,8 @@ const MIN_PAISE_MEDIAN = 2000;
 /** The same threshold for numbers that are multiples of `ROUND_PAISE_STEP`. */
 const MIN_ROUND_PAISE_MEDIAN = 500;
 const ROUND_PAISE_STEP = 50;
+/** Fewer prices than this are often all round by chance. */
+const MIN_ROUND_PRICE_COUNT = 3;
 const MIN_MULTIPLE_RATIO = 0.9;
 
 function areMostlyMultiples(numbers: number[], step: number): boolean {
@@ -39,6 +41,8 @@ export function detectPriceUnit(layout: TableLayout): PriceUnit | null {
   const medianNumber = median(bareNumbers);
   const mayBePaise =
     (medianNumber >= MIN_PAISE_MEDIAN && areMostlyMultiples(bareNumbers, 1)) ||
-    (medianNumber >= MIN_ROUND_PAISE_MEDIAN && areMostlyMultiples(bareNumbers, ROUND_PAISE_STEP));
+    (medianNumber >= MIN_ROUND_PAISE_MEDIAN &&
+      bareNumbers.length >= MIN_ROUND_PRICE_COUNT &&
+      areMostlyMultiples(bareNumbers, ROUND_PAISE_STEP));
   return mayBePaise ? null : 'rupees';
 }

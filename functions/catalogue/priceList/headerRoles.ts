@@ -15,6 +15,7 @@ export type HeaderRole =
   | 'ignored';
 
 const MAX_HEADER_LENGTH = 80;
+const DOCUMENT_TITLE = /(?:price|rate) list|रेट लिस्ट|मूल्य सूची/i;
 
 /** Returns a pattern that matches any of the "|"-separated `alternatives` as whole words. */
 function createWordPattern(...alternatives: string[]): RegExp {
@@ -23,7 +24,7 @@ function createWordPattern(...alternatives: string[]): RegExp {
 
 const PRICE_WORDS = 'price|rate|daa?m|bhaa?v|keemat|kimat|मूल्य|कीमत|दाम|भाव|रेट|दर|प्राइस';
 const SELLING_WORDS =
-  'sales?|sell|selling|retail|offer|discounted|our|outwards|bikri|बिक्री|विक्रय|खुदरा|सेल';
+  'sales?|sell|selling|retail|offer|disc(?:ount(?:ed)?)?|our|outwards|bikri|बिक्री|विक्रय|खुदरा|सेल';
 const TAX_QUALIFIER =
   / (?:(?:in|ex)c\w*|with|without|after|before) (?:of )?(?:tax|gst|discount)\b| (?:tax|gst) (?:in|ex)c\w*/;
 
@@ -35,8 +36,8 @@ const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
       'purchased?|purchasing|pur|purc|purch|p (?:rate|price)|prate|pp|cp|cost|buy|buying|landing|landed',
       'wholesale|whole sale|dealer|distributor|supplier|vendor|trade|ptr|kharid|खरीद|खरीदी|क्रय|लागत|थोक',
       'stock(?! (?:item|group|categor))|opening|closing|inward|balance|available|value|total|स्टॉक|कुल',
-      'tax|[ics]?gst|cess|discount|disc|margin|profit|old|previous|yesterday|छूट|पुराना',
-      'code|barcode|hsn|sku|id|s no|sno|sr|sl|serial|date|image|account|brand|company|कोड|क्रम|क्रमांक',
+      'tax|[ics]?gst|cess|disc(?:ount)?(?! price)|margin|profit|old|previous|yesterday|छूट|पुराना',
+      'code|barcode|hsn|sku|id|s no|sno|sr|sl|serial|date|year|image|account|brand|company|कोड|क्रम|क्रमांक',
     ),
   ],
   ['mrp', createWordPattern('mrp|m r p|max(?:imum)? retail price|एमआरपी|अधिकतम खुदरा मूल्य')],
@@ -80,7 +81,7 @@ export function normalizeHeader(header: string): string {
 }
 
 export function getHeaderRole(header: string): HeaderRole | null {
-  if (header.length > MAX_HEADER_LENGTH) return null;
+  if (header.length > MAX_HEADER_LENGTH || DOCUMENT_TITLE.test(header)) return null;
   const words = normalizeHeader(header).replace(TAX_QUALIFIER, '');
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }

@@ -21,7 +21,7 @@ export function detectLayout(rows: TableRow[]): TableLayout {
   const isAppExport = isEqual(sections.headers, EXPORT_HEADERS);
   const detectedColumns = isAppExport
     ? { columns: EXPORT_COLUMNS, isPriceAmbiguous: false }
-    : detectColumns(profiles, sections.titleRows);
+    : detectColumns(profiles, sections);
   return { ...sections, ...detectedColumns, profiles, isAppExport };
 }
 

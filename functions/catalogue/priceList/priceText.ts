@@ -4,7 +4,7 @@ import { parseUnit, startsWithFraction } from './unitText';
 
 const MAX_PRICE_TEXT_LENGTH = 60;
 // "1.234" is a valid price with the point as a decimal or as a thousands separator.
-const AMBIGUOUS_DECIMAL = /(?<![\d,])[1-9]\.\d\d[1-9](?!\d)/;
+const AMBIGUOUS_DECIMAL = /(?<![\d,])[1-9]\.\d{3}(?!\d)/;
 const AMOUNT_PER_UNIT = /^(.+?) ?(?:\/(?! ?[-=–])| (?:per|prati|for|a|प्रति) ) ?(.+)$/i;
 const AMOUNT_BEFORE_UNIT = /^(.+?) \(?((?:[\d.]+ ?)?[\p{L}\p{M}]+)\.?\)?$/u;
 

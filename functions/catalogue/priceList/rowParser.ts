@@ -6,8 +6,8 @@ import type { PriceUnit, SkipReason } from '../../../domain/priceList/priceList'
 import { collapseWhitespace } from '../../../domain/text';
 import { getPriceHeader, type TableLayout } from './layout';
 import { parsePrice } from './priceText';
-import { getCell, isMissingValue, type TableRow } from './table';
-import { createUnitReader } from './unitColumn';
+import { getCell, isMissingValue, isNumber, type TableRow } from './table';
+import { createUnitReader } from './unitReader';
 import { parseUnit, splitTrailingUnit } from './unitText';
 
 const TOTAL_LABEL =
@@ -39,11 +39,18 @@ function cleanText(cell: string): string {
     : collapseWhitespace(unescapeFormula(cell).replace(/[\p{Cc}\u200B]/gu, ' '));
 }
 
-/** Returns the header's cell count or, without a header, that of the median row. */
-function getExpectedCellCount({ headers, dataRows }: TableLayout): number {
-  if (headers.length > 0) return headers.length;
+/** Returns a predicate for rows whose cells an unquoted delimiter shifted, as in "Ghee,1,250". */
+function createExtraCellsPredicate({ headers, dataRows, columns }: TableLayout) {
   const cellCounts = dataRows.map((row) => row.cells.length).filter((count) => count > 1);
-  return cellCounts.length > 0 ? Math.floor(median(cellCounts)) : 1;
+  const medianCellCount = cellCounts.length > 0 ? Math.floor(median(cellCounts)) : 1;
+  const columnCount = headers.length || medianCellCount;
+  const indexAfterPrice = columns.price === null ? null : columns.price + 1;
+
+  return (row: TableRow): boolean => {
+    if (row.cells.slice(columnCount).some(Boolean)) return true;
+    const hasExtraEmptyCells = row.cells.length > Math.max(columnCount, medianCellCount);
+    return hasExtraEmptyCells && isNumber(getCell(row, indexAfterPrice));
+  };
 }
 
 /** Returns a function that parses a data row of `layout`, or gives the reason to skip it. */
@@ -54,7 +61,7 @@ export function createRowParser(
   const { columns } = layout;
   const priceHeader = getPriceHeader(layout);
   const priceHeaderUnit = parseUnit(PRICE_HEADER_UNIT.exec(priceHeader)?.[1] ?? '');
-  const expectedCellCount = getExpectedCellCount(layout);
+  const hasExtraCells = createExtraCellsPredicate(layout);
   const readUnit = createUnitReader(layout.profiles, columns.unit);
 
   return (row) => {
@@ -68,8 +75,7 @@ export function createRowParser(
     if (unitCell === '' && TOTAL_LABEL.test(label)) return 'total_row';
     if (priceHeader !== '' && priceCell === priceHeader) return 'header_row';
     if (nameCell === '') return 'missing_name';
-    // An unquoted delimiter, as in "Ghee,1,250", shifts the cells after it.
-    if (row.cells.slice(expectedCellCount).some(Boolean)) return 'extra_cells';
+    if (hasExtraCells(row)) return 'extra_cells';
     if (isMissingValue(priceCell) || parsedPrice?.hundredths === 0) return 'missing_price';
     if (!parsedPrice) return 'invalid_price';
     const price = priceUnit === 'rupees' ? parsedPrice.hundredths : parsedPrice.hundredths / 100;

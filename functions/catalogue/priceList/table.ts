@@ -5,6 +5,8 @@ export const MAX_PREAMBLE_ROWS = 30;
 /** The number of non-blank rows above which a source is rejected without further parsing. */
 export const MAX_SOURCE_ROWS = MAX_PRICE_LIST_ROWS + MAX_PREAMBLE_ROWS;
 const MAX_COLUMNS = 200;
+/** Bounds the cost of pattern matching. It exceeds every field limit, so no item is truncated. */
+const MAX_CELL_LENGTH = 500;
 
 export interface TableRow {
   /** One-based, counting blank rows. */
@@ -13,7 +15,10 @@ export interface TableRow {
 }
 
 export function createRow(number: number, cells: string[]): TableRow {
-  return { number, cells: cells.slice(0, MAX_COLUMNS).map((cell) => cell.trim()) };
+  return {
+    number,
+    cells: cells.slice(0, MAX_COLUMNS).map((cell) => cell.trim().slice(0, MAX_CELL_LENGTH)),
+  };
 }
 
 export function hasContent(row: TableRow): boolean {
@@ -27,4 +32,8 @@ export function getCell(row: TableRow, columnIndex: number | null): string {
 /** Returns whether `cell` is empty or a marker of a missing value, such as "-" or "N/A". */
 export function isMissingValue(cell: string): boolean {
   return /^(?:[-–—]*|#?n\/?a|null|none|nil|nan)$/i.test(cell);
+}
+
+export function isNumber(cell: string): boolean {
+  return /^-?[\p{N}.,]+$/u.test(cell);
 }

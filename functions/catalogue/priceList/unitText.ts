@@ -5,8 +5,9 @@ const FRACTION = /^([13])[/⁄]([24])(?!\d)/;
 // GST unit codes are written with their description: "KGS-KILOGRAMS" or "KILOGRAMS (Kg)".
 const CODE_WITH_DESCRIPTION = /^([a-z]+) ?[-(] ?([a-z]+)\)?$/i;
 const TRAILING_SIZE = /^(.+?)[ ,(–-]+((?:per |प्रति |[\p{N}][\p{N}./⁄]* ?)[\p{L}\p{M}]+)\.?\)?$/iu;
+const LEADING_SIZE = /^(\p{N}[\p{N}./⁄]* ?[\p{L}\p{M}]+) (.+)$/u;
 const TRAILING_PARENTHESES = /^(.+?) ?\(([^()]+)\)$/;
-// The size is one operand of a multipack or an offer: "4 x 100 g", "1 kg + 200 g", "(pack of 2 pcs".
+// The size belongs to a multipack, an offer or a parenthesis: "4 x 100 g", "1 kg + 200 g".
 const INCOMPLETE_NAME = /(?:[\d ]x|[×*+]| of|\([^)]*)$/i;
 const SIZE_RANGE = /\d ?[-–] ?\d+ ?\D+$|\d \d[/⁄]\d\D+$/;
 
@@ -27,10 +28,21 @@ export function parseUnit(text: string): string | null {
   return measure && formatMeasure(measure, 'en');
 }
 
+export function isUnit(text: string): boolean {
+  return parseUnit(text) !== null;
+}
+
 /** Splits "Tata Salt 1kg" into a name and a unit. Returns null if `label` ends in no single size. */
 export function splitTrailingUnit(label: string): { name: string; unit: string } | null {
   const [, name, unitText] = TRAILING_PARENTHESES.exec(label) ?? TRAILING_SIZE.exec(label) ?? [];
   if (!name || !unitText || INCOMPLETE_NAME.test(name) || SIZE_RANGE.test(label)) return null;
   const unit = parseUnit(unitText);
   return unit === null ? null : { name, unit };
+}
+
+/** Splits "1 kg Chini" into a name and a unit. Returns null if `label` starts with no size. */
+export function splitLeadingUnit(label: string): { name: string; unit: string } | null {
+  const [, unitText = '', name] = LEADING_SIZE.exec(label) ?? [];
+  const unit = parseUnit(unitText);
+  return name && unit ? { name, unit } : null;
 }

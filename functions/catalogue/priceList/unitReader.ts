@@ -2,12 +2,8 @@ import { findUnit } from '../../../domain/catalogue/units';
 import { collapseWhitespace } from '../../../domain/text';
 import { filterByRole, hasMajority, type ColumnProfile } from './columnProfile';
 import { normalizeHeader } from './headerRoles';
-import { getCell, isMissingValue, type TableRow } from './table';
+import { getCell, isMissingValue, isNumber, type TableRow } from './table';
 import { parseUnit } from './unitText';
-
-function isNumber(cell: string): boolean {
-  return /^-?[\p{N}.,]+$/u.test(cell);
-}
 
 /** Returns the metric unit that a header such as "Weight (g)" gives to its column's numbers. */
 export function findHeaderUnitName(header: string): string | undefined {
