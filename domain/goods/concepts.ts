@@ -3,8 +3,10 @@ import {
   BRANDS_BY_GOOD_ID,
   DESCRIPTORS,
   INGREDIENT_FAMILIES,
+  MANUFACTURERS,
   NEUTRAL_WORDS,
   PRODUCT_FAMILIES,
+  SPECIALTIES,
 } from './data/vocabulary';
 import { createGoodId, getParentIds, STARTER_GOODS, type StarterGood } from './starterGoods';
 
@@ -14,7 +16,7 @@ export const PRECEDENCE = { none: 0, produce: 1, ingredient: 2, product: 3, nonF
 /** A meaning that several phrases share, in any language. */
 export interface Concept {
   id: string;
-  kind: 'good' | 'family' | 'brand' | 'descriptor' | 'neutral';
+  kind: 'good' | 'family' | 'brand' | 'descriptor' | 'specialty' | 'neutral';
   phrases: string[];
   precedence: number;
   /** `id`, followed by the ids of the goods that this concept is a variety of. */
@@ -85,6 +87,8 @@ export function createConcepts(): Concept[] {
     ...Object.entries(BRANDS_BY_GOOD_ID).flatMap(([impliedGoodId, entries]) =>
       entries.map((entry) => ({ ...createConcept(entry, 'brand'), impliedGoodId })),
     ),
+    ...MANUFACTURERS.map((entry) => createConcept(entry, 'brand')),
+    ...SPECIALTIES.map((entry) => createConcept(entry, 'specialty')),
     ...DESCRIPTORS.map((entry) => createConcept(entry, 'descriptor')),
     ...NEUTRAL_WORDS.map((entry) => createConcept(entry, 'neutral')),
   ];

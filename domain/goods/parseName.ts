@@ -1,8 +1,8 @@
 import { findUnit } from '../catalogue/units';
 import { type Concept, isGoodOrFamily, PRECEDENCE } from './concepts';
-import { findPhrase, getConcept, resolveWord } from './lexicon';
+import { correctWord, findPhrase, getConcept } from './lexicon';
 import { memoizeBounded } from './memoizeBounded';
-import { tokenizeText, type Word } from './words';
+import { getWord, isNumber, tokenizeText, type Word } from './words';
 
 /** A lexicon phrase, or one word that the lexicon lacks. */
 export interface Term {
@@ -25,12 +25,10 @@ export interface ParsedName {
   alteringModifiers: Term[];
 }
 
+const MAX_BRAND_WORDS = 4;
+const MAX_CORRECTABLE_WORDS = 3;
 const NAME_CACHE_SIZE = 20_000;
 const SUFFIX_START = /[(,|]|\s(?:[-–]|with|for)\s/i;
-
-function isNumber(token = ''): boolean {
-  return /^\d/.test(token);
-}
 
 function getWordsWithoutSizes(text: string): Word[] {
   return tokenizeText(text)
@@ -39,7 +37,7 @@ function getWordsWithoutSizes(text: string): Word[] {
         ? !findUnit(tokens[index + 1] ?? '')
         : !(isNumber(tokens[index - 1]) && findUnit(token)),
     )
-    .map(resolveWord);
+    .map(getWord);
 }
 
 function groupTerms(words: Word[], suffixIndex: number): Term[] {
@@ -59,6 +57,18 @@ function groupTerms(words: Word[], suffixIndex: number): Term[] {
   return terms;
 }
 
+function isUnknownTerm({ id, concept }: Term): boolean {
+  return !concept && !isNumber(id);
+}
+
+/** Corrects spelling only if that explains the whole name, so that brand words stay as typed. */
+function groupCorrectedTerms(words: Word[], suffixIndex: number): Term[] {
+  const terms = groupTerms(words, suffixIndex);
+  if (words.length > MAX_CORRECTABLE_WORDS || !terms.some(isUnknownTerm)) return terms;
+  const correctedTerms = groupTerms(words.map(correctWord), suffixIndex);
+  return correctedTerms.some(isUnknownTerm) ? terms : correctedTerms;
+}
+
 function findNamedHead(terms: Term[]): Concept | null {
   let head: Concept | null = null;
   for (const { concept, isInSuffix } of terms) {
@@ -73,22 +83,39 @@ function findNamedHead(terms: Term[]): Concept | null {
 
 function findHead(terms: Term[]): Concept | null {
   const namedHead = findNamedHead(terms);
-  const impliedGoodId = terms.find(({ concept }) => concept?.kind === 'brand')?.concept
-    ?.impliedGoodId;
+  const impliedGoodId = terms.find(({ concept }) => concept?.impliedGoodId)?.concept?.impliedGoodId;
   const impliedHead = impliedGoodId ? getConcept(impliedGoodId) : undefined;
   return impliedHead && impliedHead.precedence > (namedHead?.precedence ?? PRECEDENCE.none)
     ? impliedHead
     : namedHead;
 }
 
-function isAlteringModifier(term: Term, head: Concept, isAfterHead: boolean): boolean {
+/** Returns true where `head` can only be the brand's flavour: "Horlicks Chocolate". */
+function isBrandOfOtherCategory({ impliedGoodId }: Concept, head: Concept | null): boolean {
+  if (!impliedGoodId || !head?.good) return false;
+  return getConcept(impliedGoodId)?.good?.category !== head.good.category;
+}
+
+function isAlteringModifier(term: Term, head: Concept | null, terms: Term[]): boolean {
   const { concept } = term;
-  if (concept?.kind === 'descriptor' || concept?.kind === 'brand' || isNumber(term.id))
-    return false;
-  // Produce is unbranded, so an unknown word suggests a flavoured product: "Tang Orange".
-  if (head.precedence === PRECEDENCE.produce || head.kind === 'family') return true;
+  if (concept?.kind === 'descriptor' || isNumber(term.id)) return false;
+  // Produce is unbranded, so any other word suggests a flavoured product: "Tang Orange".
+  if (head?.precedence === PRECEDENCE.produce) return true;
+  if (concept?.kind === 'brand') return isBrandOfOtherCategory(concept, head);
+  if (!head || head.kind === 'family' || concept?.kind === 'specialty') return true;
   // Two ingredients name a third: "Coconut Milk".
   if (concept && head.precedence === PRECEDENCE.ingredient) return true;
+  // Of two products, either may be the flavour: "Peanut Butter Dark Chocolate".
+  if (head.precedence === PRECEDENCE.product && concept?.precedence === head.precedence)
+    return true;
+
+  const headIndex = terms.findIndex((candidate) => candidate.concept === head);
+  // A good that is named late is usually a flavour: "Protein Bar - Coffee".
+  const isNamedLate =
+    terms[headIndex]?.isInSuffix ||
+    terms.slice(0, headIndex + 1).filter(isUnknownTerm).length > MAX_BRAND_WORDS;
+  if (isNamedLate && head.precedence !== PRECEDENCE.nonFood) return true;
+  const isAfterHead = headIndex >= 0 && terms.indexOf(term) > headIndex;
   const isFlavour = concept?.precedence === PRECEDENCE.produce;
   return isAfterHead && !term.isInSuffix && !isFlavour;
 }
@@ -97,20 +124,17 @@ function isAlteringModifier(term: Term, head: Concept, isAfterHead: boolean): bo
 export const parseName = memoizeBounded((name): ParsedName => {
   const suffixOffset = name.search(SUFFIX_START);
   const mainWords = getWordsWithoutSizes(suffixOffset < 0 ? name : name.slice(0, suffixOffset));
-  const words =
-    suffixOffset < 0
-      ? mainWords
-      : [...mainWords, ...getWordsWithoutSizes(name.slice(suffixOffset))];
-  const terms = groupTerms(words, mainWords.length);
+  const suffixWords = suffixOffset < 0 ? [] : getWordsWithoutSizes(name.slice(suffixOffset));
+  const terms = groupCorrectedTerms([...mainWords, ...suffixWords], mainWords.length);
   const head = findHead(terms);
   const modifiers = terms.filter(
     ({ id, concept }) => concept?.kind !== 'neutral' && !head?.lineage.includes(id),
   );
-  const headIndex = terms.findIndex(({ concept }) => concept === head);
-  const alteringModifiers = modifiers.filter((term) =>
-    head
-      ? isAlteringModifier(term, head, headIndex >= 0 && terms.indexOf(term) > headIndex)
-      : term.concept?.kind !== 'descriptor',
-  );
-  return { words, terms, head, modifiers, alteringModifiers };
+  return {
+    words: terms.flatMap(({ words }) => words),
+    terms,
+    head,
+    modifiers,
+    alteringModifiers: modifiers.filter((term) => isAlteringModifier(term, head, terms)),
+  };
 }, NAME_CACHE_SIZE);

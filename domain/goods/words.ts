@@ -1,4 +1,5 @@
 import { normalizeText } from '../text';
+import { memoizeBounded } from './memoizeBounded';
 import { transliterateWord } from './transliterate';
 
 export interface Word {
@@ -9,6 +10,7 @@ export interface Word {
   isDevanagari: boolean;
 }
 
+const WORD_CACHE_SIZE = 30_000;
 const TOKEN_PATTERN = /\d+(?:\.\d+)?|[a-z]+|[\u0900-\u0963]+|[\u0620-\u06D3\u0980-\u0DFF]+/g;
 const DEVANAGARI_PATTERN = /^[\u0900-\u0963]/;
 const NON_ASCII_PATTERN = /[^ -~]/;
@@ -36,7 +38,7 @@ const FOLDING_RULES: [RegExp, string][] = [
   [/[ao]u/g, 'o'],
 ];
 
-function getPhoneticKey(spelling: string): string {
+export function getPhoneticKey(spelling: string): string {
   return FOLDING_RULES.reduce(
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
     spelling,
@@ -61,8 +63,17 @@ export function tokenizeText(text: string): string[] {
   return tokens?.filter((token) => !STOP_WORDS.has(token)) ?? [];
 }
 
-export function createWord(token: string): Word {
+export const getWord = memoizeBounded((token): Word => {
   const isDevanagari = DEVANAGARI_PATTERN.test(token);
   const spelling = (isDevanagari && transliterateWord(token)) || token;
-  return { spelling, key: getPhoneticKey(spelling), isDevanagari };
+  return { spelling, key: isNumber(token) ? token : getPhoneticKey(spelling), isDevanagari };
+}, WORD_CACHE_SIZE);
+
+export function isNumber(token = ''): boolean {
+  return /^\d/.test(token);
+}
+
+/** Returns `words` written as one word: "ras malai" becomes "rasmalai". */
+export function getCompoundWord(words: readonly Word[]): Word {
+  return getWord(words.map(({ spelling }) => spelling).join(''));
 }

@@ -1,6 +1,6 @@
-import { once } from 'es-toolkit';
+import { once, union, uniq } from 'es-toolkit';
 
-import { findCompletionIds } from '../goods/lexicon';
+import { findCompletions } from '../goods/lexicon';
 import { type ParsedName, parseName } from '../goods/parseName';
 import { MAX_TEXT_LENGTH } from '../limits';
 import {
@@ -12,16 +12,27 @@ import {
 
 export type ItemSearch<T> = (query: string) => T[];
 
-// Each weight exceeds the sum of those below it. One point is deducted for each word of the name.
+// Each weight exceeds the sum of those below it. Among equal weights, the shorter name wins.
 const WEIGHTS = {
-  sameWords: 6400,
+  sameTerms: 6400,
   requestedGood: 3200,
   unalteredGood: 1600,
   sameVariety: 800,
-  containsTerms: 400,
-  completedHead: 200,
+  completedGood: 400,
+  wholeTerms: 200,
   namePrefix: 100,
 };
+
+function hasSameTerms(name: ParsedName, query: ParsedName): boolean {
+  return (
+    name.terms.length === query.terms.length &&
+    query.terms.every(({ id }, index) => name.terms[index]?.id === id)
+  );
+}
+
+function hasWholeTerms(name: ParsedName, query: ParsedName): boolean {
+  return query.terms.every(({ id }) => name.terms.some((term) => term.id === id));
+}
 
 function startsWithQuery(name: ParsedName, query: ParsedName): boolean {
   return query.words.every(({ spelling }, index) =>
@@ -29,53 +40,61 @@ function startsWithQuery(name: ParsedName, query: ParsedName): boolean {
   );
 }
 
-function hasSameWords(name: ParsedName, query: ParsedName): boolean {
-  return (
-    name.words.length === query.words.length &&
-    query.words.every(({ key }, index) => name.words[index]?.key === key)
+/** Returns the ids of the concepts that `query` denotes once its last word is typed in full. */
+function getCompletedIds({ words }: ParsedName): Set<string> {
+  const completions = findCompletions(words).filter(
+    (phrase) => phrase.words.length === words.length,
   );
+  return new Set(completions.map(({ concept }) => concept.id));
 }
 
-function scoreName(name: ParsedName, query: ParsedName, completionIds: Set<string>): number {
+function scoreName(name: ParsedName, query: ParsedName, completedIds: Set<string>): number {
   let score = -name.words.length - name.modifiers.length;
-  if (hasSameWords(name, query)) score += WEIGHTS.sameWords;
+  if (hasSameTerms(name, query)) score += WEIGHTS.sameTerms;
+  const isUnaltered = name.alteringModifiers.length === 0;
   if (query.head && name.head?.lineage.includes(query.head.id)) {
     score += WEIGHTS.requestedGood;
-    if (name.alteringModifiers.length === 0) score += WEIGHTS.unalteredGood;
+    if (isUnaltered) score += WEIGHTS.unalteredGood;
     if (name.head === query.head) score += WEIGHTS.sameVariety;
     return score;
   }
-  if (name.head && completionIds.has(name.head.id)) score += WEIGHTS.completedHead;
+  if (isUnaltered && name.head?.lineage.some((id) => completedIds.has(id)))
+    score += WEIGHTS.completedGood;
+  if (hasWholeTerms(name, query)) score += WEIGHTS.wholeTerms;
   if (startsWithQuery(name, query)) score += WEIGHTS.namePrefix;
   return score;
 }
 
-/** Returns a function from a query to `items`, best first. The first query builds the index. */
+/**
+ * Returns a function from a query to `items`: name matches, best first, and then category matches.
+ * The first non-blank query builds the index.
+ */
 export function createItemSearch<T extends SearchableItem>(items: readonly T[]): ItemSearch<T> {
-  const getIndex = once(() => createSearchIndex(items));
+  const getIndex = once(() =>
+    createSearchIndex(
+      uniq(items.flatMap(({ name, category }) => (category ? [name, category] : name))),
+    ),
+  );
 
-  return (queryText) => {
-    if (queryText.trim() === '') return [];
-    const query = parseName(queryText.slice(0, MAX_TEXT_LENGTH.itemName));
-    if (query.words.length === 0) return [];
-
+  function findMatchingTexts(query: ParsedName): Set<string> {
     const strictResults = getIndex().search(createStrictQuery(query));
     const results =
       strictResults.length > 0 ? strictResults : getIndex().search(createFuzzyQuery(query));
-    const completionIds = findCompletionIds(query.words);
+    return new Set(results.map(({ id }) => String(id)));
+  }
 
-    return results
-      .flatMap(({ id, match }) => {
-        const index = Number(id);
-        const item = items[index];
-        if (!item) return [];
-        const isNameMatch = Object.values(match).some((fields) => fields.includes('name'));
-        const score =
-          scoreName(parseName(item.name), query, completionIds) +
-          (isNameMatch ? WEIGHTS.containsTerms : 0);
-        return { item, index, score };
-      })
-      .sort((first, second) => second.score - first.score || first.index - second.index)
+  return (queryText) => {
+    const query = parseName(queryText.slice(0, MAX_TEXT_LENGTH.itemName));
+    if (query.words.length === 0) return [];
+
+    const matchingTexts = findMatchingTexts(query);
+    const completedIds = getCompletedIds(query);
+    const nameMatches = items
+      .filter(({ name }) => matchingTexts.has(name))
+      .map((item) => ({ item, score: scoreName(parseName(item.name), query, completedIds) }))
+      .sort((first, second) => second.score - first.score)
       .map(({ item }) => item);
+    const categoryMatches = items.filter(({ category }) => category && matchingTexts.has(category));
+    return union(nameMatches, categoryMatches);
   };
 }

@@ -67,7 +67,7 @@ function readAmount(tokens: Token[], startIndex: number): Chunk | null {
   // A unit without a number is an amount only at the start ("kilo aloo"), not in "paper cup".
   if (!firstNumber && !pav && !(unit && startIndex === 0)) return null;
 
-  const isPrice = !unit && Boolean(currencyPrefix ?? consumeToken('currency'));
+  const isPrice = !unit && Boolean(consumeToken('currency') ?? currencyPrefix);
   return { tokens: tokens.slice(startIndex, index), amount: { value, unit, isPrice } };
 }
 

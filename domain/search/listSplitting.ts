@@ -21,12 +21,19 @@ function hasBareOrdinals(rows: string[]): boolean {
   return rows.length > 1 && isSequential && rows.some((row) => / \d/.test(row));
 }
 
+/** Returns true if `rows` begin "1.", "2.", "3." and are not all decimals such as "1.5 kg". */
+function hasDottedOrdinals(rows: string[]): boolean {
+  const isSequential = rows.every((row, index) => row.startsWith(`${index + 1}.`));
+  return rows.length > 1 && isSequential && !rows.every((row) => /^\d+\.(?:5|25|75)/.test(row));
+}
+
 /** Splits `text` at line breaks and removes chat prefixes, bullets and numbering. */
 function splitRows(text: string): string[] {
   const rows = text
     .split(/[\r\n\u2028]+/)
     .map((row) => normalizeLine(row).replace(CHAT_PREFIX, '').replace(BULLET, ''))
     .filter((row) => row !== '');
+  if (hasDottedOrdinals(rows)) return rows.map((row) => row.replace(/^\d+\.\)?/, ''));
   if (hasBareOrdinals(rows)) return rows.map((row) => row.replace(/^\d+ (?:- )?/, ''));
   return rows.flatMap((row) =>
     LEADING_ORDINAL.test(row) ? row.replace(LEADING_ORDINAL, '').split(INLINE_ORDINAL) : row,
@@ -75,11 +82,18 @@ function isEnumeration(terms: Term[], isBetweenAmounts: boolean): boolean {
   return concepts.length > 2 || isBetweenAmounts;
 }
 
+/** Returns true if the amounts on both sides of `chunks[index]` can belong to no later name. */
+function hasTwoAmounts(chunks: Chunk[], index: number): boolean {
+  return (
+    Boolean(chunks[0]?.amount && chunks[index + 1]?.amount) && chunks[index + 2]?.amount !== null
+  );
+}
+
 function splitEnumerations(chunks: Chunk[]): Chunk[] {
   return chunks.flatMap((chunk, index) => {
     if (chunk.amount) return chunk;
     const { terms } = parseName(getChunksName([chunk]));
-    if (!isEnumeration(terms, chunks.length === 3 && index === 1)) return chunk;
+    if (!isEnumeration(terms, hasTwoAmounts(chunks, index))) return chunk;
     const remainingTokens = [...chunk.tokens];
     return terms.map(({ words }) => ({
       tokens: remainingTokens.splice(0, words.length),
@@ -96,11 +110,12 @@ function isAmountBeforeName(lineChunks: Chunk[], amountChunk: Chunk, allChunks: 
   return hasAmount(lineChunks) || !/^\d/.test(amountChunk.tokens[0]?.text ?? '');
 }
 
-/** Returns true for a brand and its size that await the good: "Aashirvaad 5 kg" before "atta". */
-function isBrandPrefix(lineChunks: Chunk[], nextChunks: Chunk[]): boolean {
-  return (
-    !lineChunks[0]?.amount && !hasAmount(nextChunks) && !parseName(getChunksName(lineChunks)).head
-  );
+/** Returns true if a name continues after its amount: "Aashirvaad 5 kg atta", "aloo 2 kg bade". */
+function continuesName(lineChunks: Chunk[], nextChunks: Chunk[]): boolean {
+  if (lineChunks[0]?.amount || hasAmount(nextChunks)) return false;
+  const precedingName = parseName(getChunksName(lineChunks));
+  const nextName = parseName(getChunksName(nextChunks));
+  return !precedingName.head || (!nextName.head && nextName.alteringModifiers.length === 0);
 }
 
 /** Splits unpunctuated text such as "do kilo aloo ek kilo pyaz". */
@@ -114,7 +129,7 @@ function splitDictation(segment: string): string[] {
       hasName &&
       (chunk.amount
         ? chunks[index + 1]?.amount === null && isAmountBeforeName(lineChunks, chunk, chunks)
-        : !isBrandPrefix(lineChunks, chunks.slice(index)));
+        : !continuesName(lineChunks, chunks.slice(index)));
     if (startsLine && chunk.tokens[0]) {
       offsets.push(chunk.tokens[0].offset);
       lineChunks = [];

@@ -1,5 +1,6 @@
 import { findUnit } from '../catalogue/units';
-import { findPhrase, resolveWord } from '../goods/lexicon';
+import { findPhrase } from '../goods/lexicon';
+import { getWord } from '../goods/words';
 import { normalizeText } from '../text';
 import {
   CURRENCY_WORDS,
@@ -8,6 +9,7 @@ import {
   NUMBER_WORDS,
   OFFSET_WORDS,
   PAV_WORDS,
+  PRICE_SUFFIXES,
   SEPARATORS,
   VERBS_BEFORE_DO,
 } from './listVocabulary';
@@ -33,6 +35,7 @@ function classifyToken(text: string, previousText: string): Token['kind'] {
   if (/^[\d.]/.test(text) || NUMBER_WORDS.has(text) || OFFSET_WORDS.has(text)) return 'number';
   if (PAV_WORDS.has(text)) return 'pav';
   if (CURRENCY_WORDS.has(text)) return 'currency';
+  if (PRICE_SUFFIXES.has(text) && /^\d/.test(previousText)) return 'currency';
   if (SEPARATORS.has(text)) return 'separator';
   if (FILLER_WORDS.has(text) || MULTIPLICATION_SIGNS.has(text)) return 'filler';
   return findUnit(text) ? 'unit' : 'name';
@@ -40,7 +43,7 @@ function classifyToken(text: string, previousText: string): Token['kind'] {
 
 /** Marks the words of phrases such as "pav bhaji", "5 Star" and "Hide and Seek" as names. */
 function markPhrases(tokens: Token[]): void {
-  const words = tokens.map(({ text }) => resolveWord(text === '&' ? 'and' : text));
+  const words = tokens.map(({ text }) => getWord(text === '&' ? 'and' : text));
   for (let index = 0; index < tokens.length; index++) {
     const wordCount = findPhrase(words, index)?.wordCount ?? 0;
     if (wordCount < 2) continue;
@@ -48,10 +51,11 @@ function markPhrases(tokens: Token[]): void {
   }
 }
 
-/** Returns true for the "and" and the "a" of "one and a half". */
-function isFractionConnector(tokens: Token[], index: number): boolean {
+/** Returns true for the connectors in "one and a half" and "two hundred and fifty". */
+function isNumberConnector(tokens: Token[], index: number): boolean {
   const andIndex = tokens[index]?.text === 'a' ? index - 1 : index;
   if (tokens[andIndex]?.text !== 'and' || tokens[andIndex - 1]?.kind !== 'number') return false;
+  if (tokens[andIndex - 1]?.text === 'hundred') return tokens[andIndex + 1]?.kind === 'number';
   const halfIndex = andIndex + (tokens[andIndex + 1]?.text === 'a' ? 2 : 1);
   return tokens[halfIndex]?.text === 'half';
 }
@@ -68,5 +72,5 @@ export function tokenizeLine(line: string): Token[] {
     });
   }
   markPhrases(tokens);
-  return tokens.filter((_, index) => !isFractionConnector(tokens, index));
+  return tokens.filter((_, index) => !isNumberConnector(tokens, index));
 }

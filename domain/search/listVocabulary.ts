@@ -49,6 +49,8 @@ export const OFFSET_WORDS = indexBySpelling(OFFSET_SPELLINGS);
 /** A quarter of a kilogram or litre, and also a bread roll. */
 export const PAV_WORDS = new Set(splitWords('pav paav pao paao pau paw पाव'));
 export const CURRENCY_WORDS = new Set(splitWords('₹ rs rupee rupees rupay rupaye rupye रुपये रुपए रु'));
+/** After digits, these name a pack by its price: "10 wala". */
+export const PRICE_SUFFIXES = new Set(splitWords('wala wali wale वाला वाली वाले'));
 export const MULTIPLICATION_SIGNS = new Set(splitWords('x × *'));
 export const SEPARATORS = new Set(splitWords(', ; । | + & and aur और तथा'));
 
@@ -56,8 +58,9 @@ export const SEPARATORS = new Set(splitWords(', ; । | + & and aur और त�
 export const FILLER_WORDS = new Set(
   splitWords(`please pls plz kindly send bring get give i me need want also some about of
     bhaiya bhaiyya bhai mujhe bhej bhejo bhejna bhejiye bhejdo de dena dedo dijiye lana chahiye bhi
-    thoda thodi wala wali wale ka ki ke
-    कृपया भैया भाई मुझे भेज भेजो भेजना भेजिए दे देना दीजिए लाना चाहिए भी थोड़ा थोड़ी वाला वाली वाले का की के`),
+    achha achhi achhe accha acchi acche jaldi lagbhag bhar thoda thodi wala wali wale ka ki ke
+    कृपया भैया भाई मुझे भेज भेजो भेजना भेजिए दे देना दीजिए लाना चाहिए भी
+    अच्छा अच्छी अच्छे जल्दी लगभग भर थोड़ा थोड़ी वाला वाली वाले का की के`),
 );
 
 /** After one of these verbs, "do" is an auxiliary verb and not the number 2. */

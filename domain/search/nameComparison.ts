@@ -1,6 +1,6 @@
 import { getConcept } from '../goods/lexicon';
 import type { ParsedName, Term } from '../goods/parseName';
-import { getConsonants, type Word } from '../goods/words';
+import { getCompoundWord, getConsonants, type Word } from '../goods/words';
 import { MIN_CONSONANT_COUNT } from './searchIndex';
 
 function isSameWord(first: Word, second: Word): boolean {
@@ -25,6 +25,8 @@ function containsTerms(name: ParsedName, terms: Term[]): boolean {
 
 /** Returns true if `name` is the requested good or a variety of it, with every requested modifier. */
 export function satisfiesRequest(name: ParsedName, request: ParsedName): boolean {
+  if (!name.head && getCompoundWord(name.words).key === getCompoundWord(request.words).key)
+    return true;
   const isRequestedGood = request.head ? name.head?.lineage.includes(request.head.id) : !name.head;
   return (
     Boolean(isRequestedGood) &&

@@ -1,4 +1,5 @@
-import { PRECEDENCE } from '../goods/concepts';
+import type { CategoryId } from '../goods/categories';
+import { memoizeBounded } from '../goods/memoizeBounded';
 import { parseName } from '../goods/parseName';
 import { MAX_QUANTITY } from '../limits';
 import { type Amount, parseLine } from './lineParsing';
@@ -24,6 +25,16 @@ export interface Size {
   baseAmount: number;
 }
 
+const PIECE_CATEGORIES: CategoryId[] = [
+  'vegetables',
+  'fruits',
+  'eggs',
+  'chicken',
+  'mutton',
+  'fish',
+  'sweets',
+];
+const SIZE_CACHE_SIZE = 10_000;
 const ROUNDING_TOLERANCE = 1e-6;
 /** A number without a unit is read as grams or millilitres from this value: "jeera 100". */
 const MIN_IMPLICIT_GRAMS = 50;
@@ -39,10 +50,17 @@ function getSizes(amounts: Amount[]): Size[] {
   );
 }
 
+const parseSizes = memoizeBounded((text) => {
+  const sizeText = text
+    .replace(/^per /i, '')
+    .replace(/\b(?:pack|tray|box|set) of (\d+)/i, '$1 pieces');
+  return getSizes(parseLine(sizeText).amounts);
+}, SIZE_CACHE_SIZE);
+
 /** Returns the sizes of one unit of `item`, from its unit and then its name ("Atta 5 kg"). */
 export function getPackSizes(item: MatchableItem): Size[] {
-  const nameSizes = /\d/.test(item.name) ? getSizes(parseLine(item.name).amounts) : [];
-  const unitSizes = getSizes(parseLine(item.unit.replace(/^per /i, '')).amounts);
+  const nameSizes = /\d/.test(item.name) ? parseSizes(item.name) : [];
+  const unitSizes = parseSizes(item.unit);
   // "1 piece" of "Eggs 6 pcs" is one pack of six.
   const isOnePiece = unitSizes[0]?.dimension === 'count' && unitSizes[0].baseAmount === 1;
   const sizes = isOnePiece ? [...nameSizes, ...unitSizes] : [...unitSizes, ...nameSizes];
@@ -61,14 +79,10 @@ function createMismatch<T>(item: T, packCount = 1): ItemMatch<T> {
   return { ...roundPackCount(item, packCount), issue: 'unit_mismatch' };
 }
 
-/** Returns true if a count of `item` means pieces although it sells by weight: "4 tomatoes". */
-function isSoldLoose(item: MatchableItem, packSizes: Size[]): boolean {
-  const { head } = parseName(item.name);
-  const isCountable =
-    head?.precedence === PRECEDENCE.produce ||
-    head?.good?.category === 'sweets' ||
-    head?.good?.storeTypes.includes('meat');
-  return Boolean(isCountable) && packSizes.some(isMetric);
+/** Returns true if a count of `item` means single pieces ("4 tomatoes") and not packs. */
+function isCountedByPiece(item: MatchableItem): boolean {
+  const category = parseName(item.name).head?.good?.category;
+  return category !== undefined && PIECE_CATEGORIES.includes(category);
 }
 
 /** Converts the total `size` to a count of `item.unit`. */
@@ -87,7 +101,7 @@ export function convertSize<T extends MatchableItem>(size: Size, item: T): ItemM
       ? roundPackCount(item, packCount)
       : createMismatch(item, packCount);
   }
-  if (size.dimension === 'count' && isSoldLoose(item, packSizes)) return createMismatch(item);
+  if (size.dimension === 'count' && isCountedByPiece(item)) return createMismatch(item);
   if (size.dimension === 'bunch' && metricSize) return createMismatch(item, size.baseAmount);
   return roundPackCount(item, size.baseAmount);
 }

@@ -1,10 +1,10 @@
 import { uniq } from 'es-toolkit';
 import MiniSearch, { type Query } from 'minisearch';
 
-import { findCompletionIds, findPhrase, getConcept } from '../goods/lexicon';
+import { findCompletions, findPhrase, getConcept, MIN_KEY_PREFIX_LENGTH } from '../goods/lexicon';
 import { memoizeBounded } from '../goods/memoizeBounded';
 import { type ParsedName, parseName, type Term } from '../goods/parseName';
-import { getConsonants, type Word } from '../goods/words';
+import { getCompoundWord, getConsonants, isNumber, type Word } from '../goods/words';
 
 export interface SearchableItem {
   name: string;
@@ -19,7 +19,6 @@ const DEVANAGARI_CONSONANTS_MARKER = '^';
 export const MIN_CONSONANT_COUNT = 3;
 const MIN_FUZZY_LENGTH = 5;
 const MIN_COMPLETION_LENGTH = 2;
-const MIN_KEY_PREFIX_LENGTH = 3;
 const CONCEPT_CACHE_SIZE = 1000;
 
 /** Returns the index tokens of a concept, of its ancestors and of the concepts in its name. */
@@ -51,15 +50,16 @@ function getConsonantsToken(key: string, isDevanagari: boolean): string {
   );
 }
 
-/** Indexes `items`. A result's `id` is the item's index in `items`. */
-export function createSearchIndex(items: readonly SearchableItem[]): MiniSearch {
+/** Indexes distinct `texts`. A result's `id` is its text. */
+export function createSearchIndex(texts: string[]): MiniSearch {
   const index = new MiniSearch({
-    fields: ['name', 'category'],
+    idField: 'text',
+    fields: ['text'],
     tokenize: getIndexTokens,
     processTerm: (token) => token,
     searchOptions: { tokenize: (token) => [token] },
   });
-  index.addAll(items.map(({ name, category }, id) => ({ id, name, category })));
+  index.addAll(texts.map((text) => ({ text })));
   return index;
 }
 
@@ -71,10 +71,13 @@ function matchEvery(queries: Query[]): Query {
   return { combineWith: 'AND', queries };
 }
 
-function createWordQuery({ key, isDevanagari }: Word): Query {
-  // A loanword keeps its consonants across scripts: "Britannia" and "ब्रिटानिया".
-  const hasEnoughConsonants = getConsonants(key).length >= MIN_CONSONANT_COUNT;
-  return hasEnoughConsonants ? matchAny([key, getConsonantsToken(key, !isDevanagari)]) : key;
+function createWordQuery({ key, spelling, isDevanagari }: Word): Query {
+  const tokens = uniq([key, spelling]);
+  // A loanword keeps its consonants across scripts: "Complan" and "कॉम्प्लैन".
+  if (getConsonants(key).length >= MIN_CONSONANT_COUNT) {
+    tokens.push(getConsonantsToken(key, !isDevanagari));
+  }
+  return matchAny(tokens);
 }
 
 function createPrefixQuery({ key, spelling }: Word): Query {
@@ -99,29 +102,36 @@ function createTermQuery({ concept, words }: Term, createQuery: (word: Word) => 
 /** Requires every term of `name`. The last words may be the beginning of a word or a phrase. */
 export function createStrictQuery({ terms, words }: ParsedName): Query {
   const lastWord = words[words.length - 1];
-  const termQueries = terms.map((term) =>
+  const termQueries = terms.map((term): Query =>
     createTermQuery(term, (word) =>
       word === lastWord
         ? matchAny([createWordQuery(word), createPrefixQuery(word)])
         : createWordQuery(word),
     ),
   );
-  const completionQueries = terms.flatMap((_, index) => {
-    const trailingWords = terms.slice(index).flatMap((term) => term.words);
-    if (words.length === 1 && (lastWord?.key.length ?? 0) < MIN_COMPLETION_LENGTH) return [];
-    const tokens = [...findCompletionIds(trailingWords)].map((id) => CONCEPT_MARKER + id);
-    return tokens.length > 0
-      ? [matchEvery([...termQueries.slice(0, index), matchAny(tokens)])]
-      : [];
-  });
-  return matchAny([matchEvery(termQueries), ...completionQueries]);
+  if (getCompoundWord(words).key.length < MIN_COMPLETION_LENGTH) return matchEvery(termQueries);
+
+  const alternatives: Query[] = [matchEvery(termQueries)];
+  for (let index = 0; index < terms.length; index++) {
+    const completions = findCompletions(terms.slice(index).flatMap((term) => term.words));
+    if (completions.length === 0) continue;
+    const tokens = uniq(completions.map(({ concept }) => CONCEPT_MARKER + concept.id));
+    alternatives.push(matchEvery([...termQueries.slice(0, index), matchAny(tokens)]));
+  }
+  return matchAny(alternatives);
 }
 
-/** Like `createStrictQuery`, but any word may be a prefix or misspelt, and neutral words may lack. */
-export function createFuzzyQuery({ terms }: ParsedName): Query {
-  return matchEvery(
-    terms
-      .filter(({ concept }) => concept?.kind !== 'neutral')
-      .map((term) => createTermQuery(term, term.concept ? createWordQuery : createFuzzyWordQuery)),
-  );
+/** Returns false for neutral words, numbers, and fragments such as the "k" of "sarson k". */
+function isSignificantTerm({ id, concept }: Term): boolean {
+  return concept ? concept.kind !== 'neutral' : id.length >= MIN_KEY_PREFIX_LENGTH && !isNumber(id);
+}
+
+/** Allows unknown words to be prefixes or misspelt, and a compound to be written as two words. */
+export function createFuzzyQuery({ terms, words }: ParsedName): Query {
+  const termQueries = terms
+    .filter(isSignificantTerm)
+    .map((term): Query =>
+      createTermQuery(term, term.concept ? createWordQuery : createFuzzyWordQuery),
+    );
+  return matchAny([matchEvery(termQueries), getCompoundWord(words).key]);
 }

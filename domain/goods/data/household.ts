@@ -21,6 +21,8 @@ export const HOUSEHOLD_TABLES: GoodsTable[] = [
       ['Diapers', 'डायपर', '1 packet', 'nappy, diaper pants', 'shopping-bags'],
       ['Antiseptic Liquid', 'एंटीसेप्टिक', '125 ml', 'antiseptic'],
       ['Bandage', 'बैंडेज', '1 piece', 'band aid', 'adhesive-bandage'],
+      ['Rose Water', 'गुलाब जल', '100 ml', 'gulab jal'],
+      ['Gripe Water', 'ग्राइप वाटर', '130 ml', 'graip water'],
       ['Henna', 'मेहंदी', '100 g', 'mehndi'],
     ],
   },

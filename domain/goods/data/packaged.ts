@@ -56,6 +56,8 @@ export const PACKAGED_TABLES: GoodsTable[] = [
       ['Fruit Juice', 'जूस', '1 litre', 'juice', 'beverage-box'],
       ['Soda', 'सोडा', '750 ml', 'club soda, soda water'],
       ['Malt Drink', 'माल्ट ड्रिंक', '500 g', 'health drink'],
+      ['Green Tea', 'ग्रीन टी', '1 box', 'green tea bags', 'hot-beverage'],
+      ['Hot Chocolate', 'हॉट चॉकलेट', '200 g', 'drinking chocolate', 'hot-beverage'],
       ['Sharbat', 'शरबत', '750 ml', 'squash, sherbet'],
     ],
   },

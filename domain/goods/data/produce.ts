@@ -48,6 +48,8 @@ export const PRODUCE_TABLES: GoodsTable[] = [
       ['Jackfruit', 'कटहल', '500 g', 'kathal'],
       ['Raw Banana', 'कच्चा केला', '500 g', 'kachcha kela, kachche kele'],
       ['Raw Mango', 'कच्चा आम', '500 g', 'kachcha aam, kairi'],
+      ['Indian Gooseberry', 'आंवला', '250 g', 'amla, awla, gooseberry'],
+      ['Sprouts', 'अंकुरित अनाज', '200 g', 'ankurit, moong sprouts'],
       ['Yam', 'जिमीकंद', '500 g', 'jimikand, suran'],
     ],
   },

@@ -18,7 +18,7 @@ export const RESTAURANT_TABLES: GoodsTable[] = [
       ['Jeera Aloo', 'जीरा आलू', '1 plate', 'aloo jeera'],
       ['Dum Aloo', 'दम आलू', '1 plate', 'aloo dum'],
       ['Malai Kofta', 'मलाई कोफ़्ता', '1 plate', 'kofta'],
-      ['Veg Thali', 'वेज थाली', '1 plate', 'thali, meals', 'curry-rice'],
+      ['Veg Thali', 'वेज थाली', '1 plate', 'thali, veg meals', 'curry-rice'],
       ['Butter Chicken', 'बटर चिकन', '1 plate', 'murgh makhani'],
       ['Chicken Curry', 'चिकन करी', '1 plate', 'chicken gravy'],
       ['Chicken Do Pyaza', 'चिकन दो प्याज़ा', '1 plate', 'murgh do pyaza'],

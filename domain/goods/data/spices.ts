@@ -50,6 +50,7 @@ export const SPICES_TABLES: GoodsTable[] = [
       ['Sambar Masala', 'सांभर मसाला', '50 g', 'sambar powder', null, 'Masala'],
       ['Biryani Masala', 'बिरयानी मसाला', '50 g', 'pulao masala', null, 'Masala'],
       ['Pav Bhaji Masala', 'पाव भाजी मसाला', '50 g', 'pao bhaji masala', null, 'Masala'],
+      ['Tea Masala', 'चाय मसाला', '50 g', 'chai masala', null, 'Masala'],
       ['Sesame Seeds', 'तिल', '100 g', 'til, sesame'],
       ['Nigella Seeds', 'कलौंजी', '50 g', 'kalonji'],
       ['Dry Ginger', 'सोंठ', '50 g', 'sonth'],

@@ -132,7 +132,7 @@ export const STAPLES_TABLES: GoodsTable[] = [
       ['Black Salt', 'काला नमक', '100 g', 'kala namak', 'salt'],
       ['Honey', 'शहद', '250 g', 'shahad, shehad, हनी', 'honey-pot'],
       ['Tamarind', 'इमली', '200 g', 'imli'],
-      ['Baking Soda', 'मीठा सोडा', '100 g', 'meetha soda, khane soda, बेकिंग सोडा'],
+      ['Baking Soda', 'मीठा सोडा', '100 g', 'meetha soda, cooking soda, khane soda, बेकिंग सोडा'],
       ['Baking Powder', 'बेकिंग पाउडर', '100 g', 'beking powder'],
       ['Rock Sugar', 'मिश्री', '100 g', 'mishri'],
     ],

@@ -39,6 +39,11 @@ export const PRODUCT_FAMILIES = [
   'cleaner',
   'conditioner',
   'freshener',
+  'kewra water, keora water',
+  'tonic water',
+  'mouthwash',
+  'baby food, cerelac',
+  'insect killer',
 ];
 
 /** Brands that people say in place of a good, by the id of that good. */
@@ -53,6 +58,7 @@ export const BRANDS_BY_GOOD_ID: Record<string, string[]> = {
     '50 50',
     'monaco',
     'bourbon',
+    'milk bikis',
   ],
   'potato-chips': ['lays, लेज़'],
   namkeen: ['kurkure'],
@@ -78,11 +84,43 @@ export const BRANDS_BY_GOOD_ID: Record<string, string[]> = {
   diapers: ['pampers', 'huggies'],
   'detergent-powder': ['surf, surf excel, सर्फ, सर्फ एक्सेल', 'tide', 'ariel', 'nirma'],
   'dishwash-bar': ['vim, vim bar'],
-  'dishwash-liquid': ['vim liquid, vim gel', 'pril'],
+  'dishwash-liquid': ['vim liquid, vim gel'],
   'toilet-cleaner': ['harpic'],
   'floor-cleaner': ['lizol'],
   'mosquito-repellent': ['all out, ऑल आउट', 'good knight, good night, गुड नाइट'],
 };
+
+/** Brands that sell many goods. */
+export const MANUFACTURERS = [
+  'amul',
+  'tata',
+  'mother dairy, मदर डेयरी',
+  'milky mist',
+  'aashirvaad, ashirwad',
+  'fortune, फॉर्च्यून',
+  'britannia, ब्रिटानिया',
+  'nestle',
+  'cadbury, कैडबरी',
+  'haldiram',
+  'patanjali',
+  'dabur, डाबर',
+  'everest, एवरेस्ट',
+  'dettol, डेटॉल',
+];
+
+/** Variants that a customer receives only by naming them. */
+export const SPECIALTIES = [
+  'baby',
+  'lactose free',
+  'sugar free',
+  'diet',
+  'skimmed, slim',
+  'instant mix, dessert mix, spice mix',
+  'flavoured, flavored',
+  'soya, soy',
+  'dog',
+  'pet food',
+];
 
 /** Words that narrow a good without making it a different good. */
 export const DESCRIPTORS = [
@@ -115,7 +153,7 @@ export const DESCRIPTORS = [
   'hot and sweet',
   'cream and onion',
   'fruit and nut',
-  ...`hybrid organic medium baby toned salted unsalted unpolished split peeled frozen skinless cleaned cut
+  ...`hybrid organic medium imported homogenised toned salted unsalted unpolished split peeled frozen skinless cleaned cut
     sliced slices cubes gold classic original instant chakki robusta button kashmiri shimla kinnaur nagpur ooty
     pahadi dasheri safeda chitra kolam seedless`.split(/\s+/),
 ];
@@ -126,7 +164,7 @@ export const NEUTRAL_WORDS = [
   'loose, khula, khuli',
   'pure, shuddh',
   'plain, sada',
-  'leaves, leaf',
+  'leaves',
   'packet, pack, pouch, पैकेट',
   ...'premium special regular natural farm quality bottle box jar tin tray bag bar bunch tetra'.split(
     ' ',
