@@ -110,6 +110,9 @@ function isAlteringModifier(term: Term, head: Concept | null, terms: Term[]): bo
     return true;
 
   const headIndex = terms.findIndex((candidate) => candidate.concept === head);
+  // A named good casts doubt on a food that the brand only implies: "Maggi Milk Powder".
+  const isImpliedFood = headIndex < 0 && head.precedence === PRECEDENCE.product;
+  if (isImpliedFood && concept?.kind === 'good') return true;
   // A good that is named late is usually a flavour: "Protein Bar - Coffee".
   const isNamedLate =
     terms[headIndex]?.isInSuffix ||

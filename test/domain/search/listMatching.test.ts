@@ -46,6 +46,7 @@ test.each([
   ['incense', 'Fogg Royal Intense'],
   ['amul butter', 'Nutralite Butter'],
   ['soup', 'Soap'],
+  ['noodles', 'Maggi Coconut Milk Powder'],
   ['chocolate', 'Horlicks Chocolate'],
   ['chocolate', 'Peanut Butter Dark Chocolate'],
   ['tel', 'Hair Oil'],
