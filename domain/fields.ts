@@ -2,6 +2,8 @@ import * as z from 'zod/mini';
 
 import { LANGUAGES } from './language';
 import { MAX_PRICE_PAISE, MAX_QUANTITY } from './limits';
+import { parseRupees } from './money';
+import { parsePhone } from './phone';
 
 // Excludes "/" and Firestore's reserved "__name__" form, so an id is always a valid path segment.
 export const idSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,63}$/));
@@ -19,13 +21,31 @@ export function createIntegerSchema(minimum: number, maximum: number) {
   return z.int().check(z.gte(minimum), z.lte(maximum));
 }
 
-/** The issue messages are keys of the `validation` translation resource. */
+/** An issue's message is a key of the `validation` translation resource, optionally with ":limit". */
 export function createTextSchema(minLength: number, maxLength: number) {
   return z
     .string()
     .check(
       z.trim(),
-      z.minLength(minLength, minLength > 1 ? 'tooShort' : 'required'),
-      z.maxLength(maxLength, 'tooLong'),
+      z.minLength(minLength, minLength > 1 ? `tooShort:${minLength}` : 'required'),
+      z.maxLength(maxLength, `tooLong:${maxLength}`),
     );
 }
+
+// The `…InputSchema`s parse what a person enters in a form.
+export const phoneInputSchema = z.pipe(z.transform(parsePhone), z.string('phone'));
+
+export const optionalPhoneInputSchema = z.pipe(
+  z.transform((text: string) => (text.trim() === '' ? '' : parsePhone(text))),
+  z.string('phone'),
+);
+
+export const priceInputSchema = z.pipe(
+  z.transform(parseRupees),
+  z.number('price').check(z.gte(1, 'priceRange'), z.lte(MAX_PRICE_PAISE, 'priceRange')),
+);
+
+export const pinInputSchema = z.pipe(
+  z.nullable(coordinatesSchema),
+  z.object(coordinatesSchema.shape, 'pin'),
+);

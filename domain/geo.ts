@@ -48,3 +48,8 @@ export function getBoundingBox(center: Coordinates, radiusKm: number): BoundingB
     maxLng: northEast.lng,
   };
 }
+
+/** Returns a link that opens directions to the point on any phone. */
+export function getMapLink({ lat, lng }: Coordinates): string {
+  return `https://www.google.com/maps/dir/?api=1&destination=${lat.toFixed(6)},${lng.toFixed(6)}`;
+}

@@ -23,3 +23,7 @@ export function getIndiaDateTime(epochMs: number) {
 export function getIndiaDayStart(epochMs: number): number {
   return epochMs - ((epochMs + INDIA_UTC_OFFSET_MS) % DAY_MS);
 }
+
+export function getSecondsUntil(time: number, now: number): number {
+  return Math.ceil((time - now) / SECOND_MS);
+}

@@ -46,3 +46,7 @@ export type StoreSchedule = Pick<
 export type StoreUpdate = Partial<StoreDetails & StoreSchedule & Pick<Store, 'hours'>>;
 
 export const STORE_LINK_PATH = '/s/';
+
+export function getStoreLink(origin: string, store: Pick<Store, 'shareSlug'>): string {
+  return `${origin}${STORE_LINK_PATH}${store.shareSlug}`;
+}

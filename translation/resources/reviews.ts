@@ -1,0 +1,31 @@
+export const en = {
+  title: 'Reviews',
+  rate: 'Rate the shop',
+  formTitle: 'How was your order?',
+  yourRating: 'Your rating',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  textLabel: 'A few words (optional)',
+  send: 'Send rating',
+  thanks: 'Thank you for rating',
+  average: 'Average stars',
+  count: 'Ratings',
+  none: 'No reviews yet',
+  noneHint: 'Customers can rate the shop after a delivery.',
+};
+
+export const hi: typeof en = {
+  title: 'ग्राहकों की राय',
+  rate: 'दुकान को रेटिंग दें',
+  formTitle: 'ऑर्डर कैसा रहा?',
+  yourRating: 'आपकी रेटिंग',
+  stars_one: '{{count}} स्टार',
+  stars_other: '{{count}} स्टार',
+  textLabel: 'कुछ कहना चाहें (ज़रूरी नहीं)',
+  send: 'रेटिंग भेजें',
+  thanks: 'रेटिंग के लिए धन्यवाद',
+  average: 'औसत स्टार',
+  count: 'कुल रेटिंग',
+  none: 'अभी कोई राय नहीं',
+  noneHint: 'सामान पहुँचने के बाद ग्राहक रेटिंग दे सकते हैं।',
+};
