@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
 import type { PriceListColumns } from '../../../domain/priceList';
-import { filterByRole, hasMajority, type ColumnProfile } from './columnProfile';
+import { type ColumnProfile, filterByRole, hasMajority } from './columnProfile';
 import { findUnitColumn } from './findUnitColumn';
 import type { HeaderRole } from './headerRoles';
 import { isPrice, parsePrice } from './priceText';

@@ -1,4 +1,4 @@
-import { filterByRole, hasMajority, type ColumnProfile } from './columnProfile';
+import { type ColumnProfile, filterByRole, hasMajority } from './columnProfile';
 import type { TableSections } from './splitHeader';
 import { getCell, isNumber } from './table';
 import { createUnitReader, findHeaderUnitName, findUnitNameColumn } from './unitReader';

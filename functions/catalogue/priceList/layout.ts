@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import { EXPORT_HEADERS } from '../../../domain/priceList/csvExport';
-import { profileColumns, type ColumnProfile } from './columnProfile';
+import { type ColumnProfile, profileColumns } from './columnProfile';
 import { detectColumns, type DetectedColumns } from './detectColumns';
 import { splitHeader, type TableSections } from './splitHeader';
 import type { TableRow } from './table';

@@ -1,6 +1,6 @@
 import { findUnit } from '../../../domain/catalogue/units';
 import { collapseWhitespace } from '../../../domain/text';
-import { filterByRole, hasMajority, type ColumnProfile } from './columnProfile';
+import { type ColumnProfile, filterByRole, hasMajority } from './columnProfile';
 import { normalizeHeader } from './headerRoles';
 import { getCell, isMissingValue, isNumber, type TableRow } from './table';
 import { parseUnit } from './unitText';

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 
 import { PriceListError } from './PriceListError';
 import { MAX_SOURCE_ROWS } from './table';
