@@ -1,0 +1,16 @@
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { initializeAuth, type Persistence } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import { FUNCTIONS_REGION } from '@/domain/api/contract';
+
+/** Initializes the default Firebase app, which every service uses. */
+export function initializeFirebase(options: FirebaseOptions, persistence: Persistence) {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}
