@@ -1,0 +1,21 @@
+import { Checkout } from '@/components/cart/Checkout';
+import { Screen } from '@/components/frame/Screen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { goBack } from '@/hooks/navigation';
+import { useLocale } from '@/hooks/useLocale';
+import { useCart } from '@/state/cart';
+
+export default function CartScreen() {
+  const { t } = useLocale();
+  const store = useCart((cart) => cart.store);
+  if (store) return <Checkout key={store.id} cartStore={store} />;
+  return (
+    <Screen
+      title={t('cart.title')}
+      footer={<Button label={t('cart.keepShopping')} onPress={goBack} />}
+    >
+      <EmptyState illustration="basket" title={t('cart.empty')} message={t('cart.emptyHint')} />
+    </Screen>
+  );
+}

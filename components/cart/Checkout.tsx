@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { calculateCartTotal, type CartStore } from '@/domain/cart/cart';
+import { formatRupees } from '@/domain/money';
+import { useCheckout } from '@/hooks/cart/useCheckout';
+import { useLocale } from '@/hooks/useLocale';
+import { useTextLayout } from '@/hooks/useTextScale';
+import { describeErrorDetails } from '@/translation/describeError';
+import { formatItemNames } from '@/translation/formatters';
+
+import { Screen } from '../frame/Screen';
+import { Banner, ErrorBanner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Layout';
+import { Caption, Heading, Text } from '../ui/Text';
+import { CartLineRow } from './CartLineRow';
+import { ConfirmOrder } from './ConfirmOrder';
+import { DeliveryOptions } from './DeliveryOptions';
+import { ReadAloudButton } from './ReadAloudButton';
+
+export function Checkout({ cartStore }: { cartStore: CartStore }) {
+  const { t, language } = useLocale();
+  const { isShort } = useTextLayout();
+  const { cart, store, storeError, conflicts, ...checkout } = useCheckout(cartStore.id);
+  const total = calculateCartTotal(cart.lines);
+  const storeName = store?.name ?? cartStore.name;
+  const hasUnavailableLines =
+    Boolean(storeError) || conflicts.some(({ kind }) => kind !== 'changed');
+  const confirmOrder = (
+    <ConfirmOrder
+      storeName={storeName}
+      total={total}
+      canSubmit={checkout.canSubmit}
+      isSubmitting={checkout.isSubmitting}
+      onSubmit={checkout.submit}
+    />
+  );
+
+  return (
+    <Screen title={t('cart.title')} footer={!isShort && confirmOrder}>
+      {cart.pendingRequestId !== null && !checkout.isSubmitting && (
+        <Banner
+          tone="notice"
+          icon="clock"
+          title={t('cart.pendingTitle')}
+          message={t('cart.pendingMessage')}
+        />
+      )}
+      {storeError && <ErrorBanner message={describeErrorDetails(t, storeError)} />}
+      {cart.missingNames.length > 0 && (
+        <Banner
+          tone="notice"
+          icon="info"
+          title={t('cart.missingTitle')}
+          message={formatItemNames(cart.missingNames, language)}
+        />
+      )}
+      {hasUnavailableLines && (
+        <Button
+          variant="brand"
+          label={t('move.title')}
+          onPress={() =>
+            router.push({ pathname: '/other-stores', params: { storeId: cartStore.id } })
+          }
+        />
+      )}
+      <Row
+        className="-my-2"
+        trailing={
+          store && (
+            <Button
+              variant="link"
+              label={t('cart.addMore')}
+              onPress={() => router.dismissTo(`/store/${store.id}`)}
+            />
+          )
+        }
+      >
+        <Heading className="py-2">{storeName}</Heading>
+      </Row>
+      {cart.lines.map((line) => (
+        <CartLineRow
+          key={line.itemId}
+          store={cartStore}
+          storeType={store?.type ?? 'general'}
+          line={line}
+          item={checkout.itemsById.get(line.itemId)}
+          conflict={conflicts.find(({ itemId }) => itemId === line.itemId)}
+          substituteFor={cart.substitutions.find(({ itemId }) => itemId === line.itemId)?.requested}
+          onResolve={checkout.resolveConflict}
+        />
+      ))}
+      <Card isSoft testID="cart-total">
+        <View>
+          <Row
+            trailing={
+              <Text size="headline" weight="bold">
+                {formatRupees(total)}
+              </Text>
+            }
+          >
+            <Text weight="semibold">{t('common.total')}</Text>
+          </Row>
+          <Caption>{t('cart.noFees')}</Caption>
+        </View>
+      </Card>
+      <DeliveryOptions address={checkout.deliveryAddress} noteError={checkout.noteError} />
+      <ReadAloudButton lines={cart.lines} total={total} />
+      {isShort && confirmOrder}
+    </Screen>
+  );
+}

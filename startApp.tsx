@@ -1,0 +1,20 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { AdaptersContext } from '@/contexts/AdaptersContext';
+import type { AppAdapters } from '@/services/adapters';
+
+/** Registers the app. The entry point initializes Firebase first. */
+export function startApp(adapters: AppAdapters): void {
+  void preventAutoHideAsync();
+  registerRootComponent(function App() {
+    return (
+      <AdaptersContext value={adapters}>
+        <ExpoRoot context={require.context('./app')} />
+      </AdaptersContext>
+    );
+  });
+}
