@@ -1,0 +1,5 @@
+import { createFunctions } from '@/functions';
+
+import { consoleSmsSender } from './consoleSmsSender';
+
+export default createFunctions({ smsSender: consoleSmsSender });

@@ -1,0 +1,68 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import execa from 'execa';
+import sirv from 'sirv';
+
+import { startEmulators } from '@/dev/launcher/emulators';
+import { runExpo } from '@/dev/launcher/expo';
+import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '@/scripts/paths';
+
+import { TEST_PORTS } from './emulators/testPorts';
+import { getChromiumLaunchOptions } from './support/chromium';
+
+const SUITES = {
+  unit: { command: 'jest --selectProjects domain android ios --passWithNoTests=false' },
+  server: {
+    command: 'jest --selectProjects rules functions --passWithNoTests=false',
+    needsEmulators: true,
+  },
+  browser: { command: 'playwright test --project=browser', needsEmulators: true, needsApp: true },
+  indexes: { command: 'tsx test/indexes/checkIndexes.ts', needsEmulators: true },
+  screens: { command: 'playwright test --project=screens', needsEmulators: true, needsApp: true },
+  stress: { command: 'tsx test/stress/main.ts', needsEmulators: true },
+  mutations: { command: 'tsx test/rules/mutateRules.ts', needsEmulators: true },
+  bench: { command: 'tsx test/bench/main.ts', needsEmulators: true, needsApp: true },
+  shell: { command: process.env.SHELL ?? 'sh', needsEmulators: true, needsApp: true },
+};
+
+async function serveWebBuild() {
+  const directory = path.join(BUILD_DIRECTORY, `web-${TEST_PORTS.app}`);
+  await runExpo('dev/browser', ['export', '--platform', 'web', '--output-dir', directory]);
+  const server = createServer(sirv(directory, { single: true, dev: true, etag: true }));
+  await once(server.listen(TEST_PORTS.app, 'localhost').unref(), 'listening');
+}
+
+/** Usage: run.ts <suite>[,<suite>…] [arguments for each suite's runner] */
+async function main() {
+  const [suiteNames, ...runnerArgs] = process.argv.slice(2);
+  const suites = suiteNames.split(',').map((name) => ({ name, ...SUITES[name] }));
+  const needsApp = suites.some((suite) => suite.needsApp);
+  if (needsApp) getChromiumLaunchOptions();
+
+  const functionsEntry = path.join(ROOT_DIRECTORY, 'dev/functions/testEntry.ts');
+  const [emulators] = await Promise.all([
+    suites.some((suite) => suite.needsEmulators)
+      ? startEmulators({ ports: TEST_PORTS, functionsEntry })
+      : undefined,
+    needsApp && serveWebBuild(),
+  ]);
+
+  const failedSuiteNames = [];
+  for (const { name, command } of suites) {
+    const [file, ...args] = command.split(' ');
+    const { failed } = await execa(file, [...args, ...runnerArgs], {
+      stdio: 'inherit',
+      preferLocal: true,
+      reject: false,
+    });
+    if (failed) failedSuiteNames.push(name);
+  }
+
+  await emulators?.stop();
+  if (failedSuiteNames.length > 0) console.error(`Failed suites: ${failedSuiteNames.join(', ')}`);
+  process.exit(failedSuiteNames.length > 0 ? 1 : 0);
+}
+
+void main();
