@@ -5,6 +5,7 @@ import {
   INGREDIENT_FAMILIES,
   MANUFACTURERS,
   NEUTRAL_WORDS,
+  NON_VEGETARIAN_SPECIALTIES,
   PRODUCT_FAMILIES,
   SPECIALTIES,
 } from './data/vocabulary';
@@ -21,6 +22,8 @@ export interface Concept {
   precedence: number;
   /** `id`, followed by the ids of the goods that this concept is a variety of. */
   lineage: string[];
+  /** True if the name mentions meat, fish or egg. */
+  isNonVegetarian: boolean;
   good?: StarterGood;
   /** The good that a brand denotes when the name mentions no other. */
   impliedGoodId?: string;
@@ -56,6 +59,9 @@ const CATEGORY_PRECEDENCE: Record<CategoryId, keyof typeof PRECEDENCE> = {
   household: 'nonFood',
 };
 
+const NON_VEGETARIAN_CATEGORIES: CategoryId[] = ['eggs', 'chicken', 'mutton', 'fish'];
+const NON_VEGETARIAN_ID_PATTERN = /\b(?:chicken|mutton|meat|fish|egg|omelette|mince|liver)\b/;
+
 function createConcept(
   entry: string,
   kind: Concept['kind'],
@@ -63,7 +69,14 @@ function createConcept(
 ): Concept {
   const phrases = entry.split(', ');
   const id = createGoodId(phrases[0] ?? entry);
-  return { id, kind, phrases, precedence, lineage: [id] };
+  return {
+    id,
+    kind,
+    phrases,
+    precedence,
+    lineage: [id],
+    isNonVegetarian: NON_VEGETARIAN_ID_PATTERN.test(id),
+  };
 }
 
 function getLineage(id: string, parentIds: Map<string, string>): string[] {
@@ -80,6 +93,9 @@ export function createConcepts(): Concept[] {
       phrases: [good.names.en, good.names.hi, ...good.spellings],
       precedence: PRECEDENCE[CATEGORY_PRECEDENCE[good.category]],
       lineage: getLineage(good.id, parentIds),
+      isNonVegetarian:
+        NON_VEGETARIAN_CATEGORIES.includes(good.category) ||
+        NON_VEGETARIAN_ID_PATTERN.test(good.id),
       good,
     })),
     ...INGREDIENT_FAMILIES.map((entry) => createConcept(entry, 'family', PRECEDENCE.ingredient)),
@@ -89,6 +105,10 @@ export function createConcepts(): Concept[] {
     ),
     ...MANUFACTURERS.map((entry) => createConcept(entry, 'brand')),
     ...SPECIALTIES.map((entry) => createConcept(entry, 'specialty')),
+    ...NON_VEGETARIAN_SPECIALTIES.map((entry) => ({
+      ...createConcept(entry, 'specialty'),
+      isNonVegetarian: true,
+    })),
     ...DESCRIPTORS.map((entry) => createConcept(entry, 'descriptor')),
     ...NEUTRAL_WORDS.map((entry) => createConcept(entry, 'neutral')),
   ];
@@ -96,4 +116,8 @@ export function createConcepts(): Concept[] {
 
 export function isGoodOrFamily(concept: Concept | undefined): boolean {
   return concept?.kind === 'good' || concept?.kind === 'family';
+}
+
+export function isDish(concept: Concept): boolean {
+  return concept.good?.storeTypes.includes('restaurant') ?? false;
 }

@@ -4,8 +4,8 @@ import type { StoreType } from '../stores/store';
 import { GOODS_CATEGORIES } from './categories';
 import { PRECEDENCE } from './concepts';
 import { type IllustrationName, STORE_TYPE_ILLUSTRATIONS } from './illustrationNames';
-import { joinKeys } from './lexicon';
 import { parseName } from './parseName';
+import { joinKeys } from './words';
 
 const CATEGORY_SYNONYMS = [
   { category: GOODS_CATEGORIES.vegetables, names: ['sabzi', 'fruits and vegetables'] },

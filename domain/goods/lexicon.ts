@@ -1,144 +1,101 @@
-import { once, union } from 'es-toolkit';
-import SearchableMap from 'minisearch/SearchableMap';
+import { once } from 'es-toolkit';
 
 import { type Concept, createConcepts } from './concepts';
-import { memoizeBounded } from './memoizeBounded';
+import {
+  createPhraseTree,
+  findLongestPhrase,
+  insertPhrase,
+  type PhraseMatch,
+  type PhraseTree,
+} from './phraseTree';
 import {
   getCompoundWord,
-  getConsonants,
-  getPhoneticKey,
   getWord,
+  joinKeys,
+  joinSpellings,
   tokenizeText,
   type Word,
 } from './words';
 
+interface Phrase {
+  concept: Concept;
+  words: Word[];
+  key: string;
+  spelling: string;
+}
+
 /** A shorter key is the prefix of too many unrelated words. */
 export const MIN_KEY_PREFIX_LENGTH = 3;
-const MAX_PHRASE_WORDS = 4;
-const CORRECTION_CACHE_SIZE = 10_000;
-const MIN_CORRECTABLE_LENGTH = 5;
 
-export function joinKeys(words: readonly Word[]): string {
-  return words.map(({ key }) => key).join(' ');
+const getConceptsById = once(
+  () => new Map(createConcepts().map((concept) => [concept.id, concept])),
+);
+
+export function getConcept(id: string): Concept | undefined {
+  return getConceptsById().get(id);
 }
 
-export function joinSpellings(words: readonly Word[]): string {
-  return words.map(({ spelling }) => spelling).join(' ');
-}
-
-const getLexicon = once(() => {
-  const concepts = createConcepts();
-  const phrases = concepts.flatMap((concept) =>
+export const getPhrases = once((): Phrase[] =>
+  [...getConceptsById().values()].flatMap((concept) =>
     concept.phrases.map((phrase) => {
       const words = tokenizeText(phrase).map(getWord);
       return { concept, words, key: joinKeys(words), spelling: joinSpellings(words) };
     }),
-  );
-  const conceptsByKey = new Map<string, Concept>();
-  const wordKeys = new SearchableMap<boolean>();
-  const firstWordKeys = new Set<string>();
+  ),
+);
 
-  function addPhrase(words: Word[], concept: Concept): void {
-    const phraseKey = joinKeys(words);
-    if (conceptsByKey.has(phraseKey)) return;
-    conceptsByKey.set(phraseKey, concept);
-    firstWordKeys.add(joinKeys(words.slice(0, 1)));
-    // Unlisted brands resemble listed ones too often for a brand to be a correction.
-    if (concept.kind === 'brand') return;
-    for (const { key } of words) wordKeys.set(key, true);
+function isAdjective(tree: PhraseTree, word: Word): boolean {
+  const kind = tree.children.get(word.key)?.concept?.kind;
+  return kind === 'descriptor' || kind === 'specialty';
+}
+
+/** Returns the other forms of a two-word phrase: joined ("ladyfinger"), reversed ("Chilli Green"). */
+function getDerivedForms(tree: PhraseTree, { words, concept }: Phrase): Word[][] {
+  const [first, second] = words;
+  if (!first || !second || words.length > 2) return [];
+  const joinedForm = [getCompoundWord(words)];
+  const isReversible =
+    concept.good?.category === 'vegetables' ||
+    concept.lineage.length > 1 ||
+    isAdjective(tree, first);
+  return isReversible ? [joinedForm, [second, first]] : [joinedForm];
+}
+
+const getPhraseTree = once(() => {
+  const tree = createPhraseTree();
+  for (const { words, concept } of getPhrases()) insertPhrase(tree, words, concept);
+  for (const phrase of getPhrases()) {
+    for (const words of getDerivedForms(tree, phrase)) {
+      const isListed = findLongestPhrase(tree, words)?.wordCount === words.length;
+      if (!isListed) insertPhrase(tree, words, phrase.concept);
+    }
   }
-
-  for (const { words, concept } of phrases) addPhrase(words, concept);
-  // Derived forms ("ladyfinger", "Chilli Green") come last so that they shadow no listed phrase.
-  for (const { words, concept } of phrases) {
-    const [first, second] = words;
-    if (!first || !second || words.length > 2) continue;
-    addPhrase([getCompoundWord(words)], concept);
-    const isReversible =
-      concept.good?.category === 'vegetables' ||
-      conceptsByKey.get(first.key)?.kind === 'descriptor' ||
-      concept.lineage.length > 1;
-    if (isReversible) addPhrase([second, first], concept);
-  }
-
-  const conceptsById = new Map(concepts.map((concept) => [concept.id, concept]));
-  const conceptsBySpelling = new Map(phrases.map(({ spelling, concept }) => [spelling, concept]));
-  return { phrases, conceptsBySpelling, conceptsByKey, conceptsById, wordKeys, firstWordKeys };
+  return tree;
 });
 
-function getTransposedKeys(spelling: string): string[] {
-  return Array.from({ length: spelling.length - 1 }, (_, index) => {
-    const swappedPair = spelling.charAt(index + 1) + spelling.charAt(index);
-    return getPhoneticKey(spelling.slice(0, index) + swappedPair + spelling.slice(index + 2));
-  });
-}
-
-const getCorrectedKey = memoizeBounded((spelling) => {
-  const { wordKeys } = getLexicon();
-  const { key } = getWord(spelling);
-  if (key.length < MIN_CORRECTABLE_LENGTH || wordKeys.has(key)) return key;
-  const candidates = union(
-    [...wordKeys.fuzzyGet(key, 1).keys()],
-    getTransposedKeys(spelling).filter((candidate) => wordKeys.has(candidate)),
-  );
-  const corrections = candidates.filter((candidate) => {
-    if (candidate.length < MIN_CORRECTABLE_LENGTH || candidate[0] !== key[0]) return false;
-    // A prefix is an unfinished word or another name, not a misspelling.
-    if (candidate.startsWith(key)) return false;
-    // In a short word, a different consonant usually makes a different word.
-    const isShort = Math.max(key.length, candidate.length) === MIN_CORRECTABLE_LENGTH;
-    return !isShort || getConsonants(candidate) === getConsonants(key);
-  });
-  const [correction = key] = corrections;
-  return corrections.length === 1 ? correction : key;
-}, CORRECTION_CACHE_SIZE);
-
-/** Replaces the key of a misspelt `word` if exactly one lexicon word is within one edit of it. */
-export function correctWord(word: Word): Word {
-  return { ...word, key: getCorrectedKey(word.spelling) };
-}
-
-export function getConcept(id: string): Concept | undefined {
-  return getLexicon().conceptsById.get(id);
-}
-
-/** Returns true for a descriptor that begins a phrase, such as "hari" in "pyaz hari mirch". */
-function describesNextWord(words: readonly Word[], index: number): boolean {
-  const { conceptsByKey } = getLexicon();
-  const isDescriptor = conceptsByKey.get(words[index]?.key ?? '')?.kind === 'descriptor';
-  return (
-    isDescriptor &&
-    index + 1 < words.length &&
-    conceptsByKey.has(joinKeys(words.slice(index, index + 2)))
-  );
+/** Returns true if `words[index]` is an adjective that begins a phrase of several words. */
+function describesNextWord(tree: PhraseTree, words: readonly Word[], index: number): boolean {
+  const word = words[index];
+  if (!word || !isAdjective(tree, word)) return false;
+  return (findLongestPhrase(tree, words, index)?.wordCount ?? 0) > 1;
 }
 
 /** Returns the longest lexicon phrase that begins at `words[startIndex]`. */
-export function findPhrase(
-  words: readonly Word[],
-  startIndex: number,
-): { concept: Concept; wordCount: number } | null {
-  const { conceptsBySpelling, conceptsByKey, firstWordKeys } = getLexicon();
-  if (!firstWordKeys.has(words[startIndex]?.key ?? '')) return null;
-  const maxWordCount = Math.min(MAX_PHRASE_WORDS, words.length - startIndex);
-  for (let wordCount = maxWordCount; wordCount > 0; wordCount--) {
-    const phraseWords = words.slice(startIndex, startIndex + wordCount);
-    // The exact spelling decides between phrases that share a key, such as "soap" and "soup".
-    const concept =
-      conceptsBySpelling.get(joinSpellings(phraseWords)) ??
-      conceptsByKey.get(joinKeys(phraseWords));
-    if (!concept) continue;
-    if (wordCount > 1 && describesNextWord(words, startIndex + wordCount - 1)) continue;
-    return { concept, wordCount };
-  }
-  return null;
+export function findPhrase(words: readonly Word[], startIndex: number): PhraseMatch | null {
+  const tree = getPhraseTree();
+  const match = findLongestPhrase(tree, words, startIndex);
+  if (!match || match.wordCount === 1) return match;
+  // In "pyaz hari mirch", "hari" belongs to "mirch", although "pyaz hari" is also a phrase.
+  const lastIndex = startIndex + match.wordCount - 1;
+  if (!describesNextWord(tree, words, lastIndex)) return match;
+  return findLongestPhrase(tree, words, startIndex, lastIndex) ?? match;
 }
 
 /** Returns the phrases that begin with `words`. */
-export function findCompletions(words: readonly Word[]): { concept: Concept; words: Word[] }[] {
+export function findCompletions(words: readonly Word[]): Phrase[] {
   const keyPrefix = joinKeys(words);
   const spellingPrefix = joinSpellings(words);
-  return getLexicon().phrases.filter(
+  return getPhrases().filter(
     ({ key, spelling }) =>
       spelling.startsWith(spellingPrefix) ||
       (keyPrefix.length >= MIN_KEY_PREFIX_LENGTH && key.startsWith(keyPrefix)),

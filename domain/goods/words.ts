@@ -7,9 +7,13 @@ export interface Word {
   spelling: string;
   /** The phonetic key, which alternative spellings of one word share. */
   key: string;
+  /** `key` without vowels. */
+  consonants: string;
   isDevanagari: boolean;
 }
 
+/** Fewer consonants than this do not identify a word. */
+export const MIN_CONSONANT_COUNT = 3;
 const WORD_CACHE_SIZE = 30_000;
 const TOKEN_PATTERN = /\d+(?:\.\d+)?|[a-z]+|[\u0900-\u0963]+|[\u0620-\u06D3\u0980-\u0DFF]+/g;
 const DEVANAGARI_PATTERN = /^[\u0900-\u0963]/;
@@ -66,11 +70,21 @@ export function tokenizeText(text: string): string[] {
 export const getWord = memoizeBounded((token): Word => {
   const isDevanagari = DEVANAGARI_PATTERN.test(token);
   const spelling = (isDevanagari && transliterateWord(token)) || token;
-  return { spelling, key: isNumber(token) ? token : getPhoneticKey(spelling), isDevanagari };
+  const key = isNumber(token) ? token : getPhoneticKey(spelling);
+  return { spelling, key, consonants: getConsonants(key), isDevanagari };
 }, WORD_CACHE_SIZE);
 
 export function isNumber(token = ''): boolean {
-  return /^\d/.test(token);
+  const firstCharacter = token.charAt(0);
+  return firstCharacter >= '0' && firstCharacter <= '9';
+}
+
+export function joinKeys(words: readonly Word[]): string {
+  return words.map(({ key }) => key).join(' ');
+}
+
+export function joinSpellings(words: readonly Word[]): string {
+  return words.map(({ spelling }) => spelling).join(' ');
 }
 
 /** Returns `words` written as one word: "ras malai" becomes "rasmalai". */

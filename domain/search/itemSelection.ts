@@ -1,5 +1,6 @@
 import { sortBy, uniq } from 'es-toolkit';
 
+import { DEFAULT_VARIETIES_BY_GOOD_ID } from '../goods/data/varieties';
 import { getConcept } from '../goods/lexicon';
 import { type ParsedName, parseName } from '../goods/parseName';
 import type { ItemSearch } from './itemSearch';
@@ -19,13 +20,21 @@ export function findRelatedItems<T>(name: string, search: ItemSearch<T>): T[] {
   return uniq([name, ...goodNames].flatMap((query) => search(query)));
 }
 
-/** Returns the `items` that satisfy `request`. Varieties count only if the good itself is absent. */
+function isSameGood({ head, modifiers }: ParsedName, request: ParsedName): boolean {
+  // "Saffola Gold Oil" is one member of its family, like Mustard Oil.
+  if (head?.kind === 'family' && modifiers.length > request.modifiers.length) return false;
+  if (head === request.head) return true;
+  if (!head || !request.head) return false;
+  return DEFAULT_VARIETIES_BY_GOOD_ID[request.head.id]?.includes(head.id) ?? false;
+}
+
+/** Returns the `items` that satisfy `request`. Non-default varieties are only a fallback. */
 export function filterRequestedItems<T extends MatchableItem>(
   items: T[],
   request: ParsedName,
 ): T[] {
   const satisfyingItems = items.filter(({ name }) => satisfiesRequest(parseName(name), request));
-  const sameGoodItems = satisfyingItems.filter(({ name }) => parseName(name).head === request.head);
+  const sameGoodItems = satisfyingItems.filter(({ name }) => isSameGood(parseName(name), request));
   return sameGoodItems.length > 0 ? sameGoodItems : satisfyingItems;
 }
 

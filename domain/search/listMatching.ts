@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 
-import { type ParsedName, parseName } from '../goods/parseName';
+import { parseName } from '../goods/parseName';
 import { createItemSearch, type ItemSearch } from './itemSearch';
 import { filterRequestedItems, findRelatedItems, isInStock, rankMatches } from './itemSelection';
 import { parseLine } from './lineParsing';
@@ -11,6 +11,7 @@ import {
   type MatchableItem,
   type QuantityIssue,
 } from './quantities';
+import { filterPreferredItems, isAmbiguous } from './varietySelection';
 
 export interface ListMatch<T> {
   text: string;
@@ -24,21 +25,15 @@ export interface ListMatch<T> {
 
 const MAX_CANDIDATES = 6;
 
-/** Returns true if `request` names a family ("dal") of which `items` hold several goods. */
-function isAmbiguous(request: ParsedName, items: MatchableItem[]): boolean {
-  return (
-    request.head?.kind === 'family' &&
-    new Set(items.map(({ name }) => parseName(name).head)).size > 1
-  );
-}
-
 function matchLine<T extends MatchableItem>(text: string, search: ItemSearch<T>): ListMatch<T> {
   const { name, amounts } = parseLine(text);
   const request = parseName(name);
   const relatedItems = findRelatedItems(name, search);
   const requestedItems = filterRequestedItems(relatedItems, request);
-  const matches = rankMatches(
-    requestedItems.filter(isInStock).map((item) => convertAmounts(amounts, item)),
+  const availableItems = requestedItems.filter(isInStock);
+  const preferredItems = filterPreferredItems(availableItems, request);
+  const matches = [preferredItems, difference(availableItems, preferredItems)].flatMap((tier) =>
+    rankMatches(tier.map((item) => convertAmounts(amounts, item))),
   );
   const alternatives = difference(relatedItems, requestedItems)
     .filter(isInStock)
@@ -50,7 +45,9 @@ function matchLine<T extends MatchableItem>(text: string, search: ItemSearch<T>)
   const unmatchedLine = { text, item: null, quantity: 0, candidates };
   if (requestedItems.length === 0) return { ...unmatchedLine, issue: 'not_found' };
   if (!bestMatch) return { ...unmatchedLine, issue: 'out_of_stock' };
-  if (isAmbiguous(request, requestedItems)) return { ...unmatchedLine, issue: 'ambiguous' };
+  if (isAmbiguous(bestMatch.item, requestedItems, request)) {
+    return { ...unmatchedLine, issue: 'ambiguous' };
+  }
   return { text, ...bestMatch, candidates };
 }
 

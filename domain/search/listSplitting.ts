@@ -1,6 +1,6 @@
 import { findUnit } from '../catalogue/units';
-import { isGoodOrFamily, PRECEDENCE } from '../goods/concepts';
-import { parseName, type Term } from '../goods/parseName';
+import { parseName } from '../goods/parseName';
+import { splitEnumeration } from './enumerations';
 import { type Chunk, getChunksName, groupChunks } from './lineParsing';
 import { normalizeLine, type Token, tokenizeLine } from './listTokens';
 
@@ -67,39 +67,12 @@ function splitAtSeparators(row: string): string[] {
   return segments.map((segment) => row.slice(segment.start, segment.end));
 }
 
-/** Distinguishes an enumeration ("aloo pyaz doodh") from a compound name ("badam doodh"). */
-function isEnumeration(terms: Term[], isBetweenAmounts: boolean): boolean {
-  const concepts = terms.flatMap(({ concept }) => concept ?? []);
-  const lastConcept = concepts[concepts.length - 1];
-  if (!lastConcept || concepts.length < terms.length || !concepts.every(isGoodOrFamily))
-    return false;
-  const rootIds = new Set(concepts.map(({ lineage }) => lineage[lineage.length - 1]));
-  if (rootIds.size < concepts.length) return false;
-  if (concepts.every(({ precedence }) => precedence === PRECEDENCE.produce)) return true;
-  const canEndCompound =
-    lastConcept.kind === 'family' || lastConcept.precedence >= PRECEDENCE.product;
-  if (canEndCompound) return concepts.length > 3;
-  return concepts.length > 2 || isBetweenAmounts;
-}
-
-/** Returns true if the amounts on both sides of `chunks[index]` can belong to no later name. */
-function hasTwoAmounts(chunks: Chunk[], index: number): boolean {
-  return (
-    Boolean(chunks[0]?.amount && chunks[index + 1]?.amount) && chunks[index + 2]?.amount !== null
-  );
-}
-
 function splitEnumerations(chunks: Chunk[]): Chunk[] {
-  return chunks.flatMap((chunk, index) => {
-    if (chunk.amount) return chunk;
-    const { terms } = parseName(getChunksName([chunk]));
-    if (!isEnumeration(terms, hasTwoAmounts(chunks, index))) return chunk;
-    const remainingTokens = [...chunk.tokens];
-    return terms.map(({ words }) => ({
-      tokens: remainingTokens.splice(0, words.length),
-      amount: null,
-    }));
-  });
+  return chunks.flatMap((chunk) =>
+    chunk.amount
+      ? chunk
+      : splitEnumeration(chunk.tokens).map((tokens) => ({ tokens, amount: null })),
+  );
 }
 
 /** Decides whether an amount between two names belongs to the second. */

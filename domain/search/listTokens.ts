@@ -1,14 +1,17 @@
 import { findUnit } from '../catalogue/units';
+import { isDish } from '../goods/concepts';
 import { findPhrase } from '../goods/lexicon';
-import { getWord } from '../goods/words';
+import { getWord, type Word } from '../goods/words';
 import { normalizeText } from '../text';
 import {
   CURRENCY_WORDS,
   FILLER_WORDS,
+  LINKING_WORDS,
   MULTIPLICATION_SIGNS,
   NUMBER_WORDS,
   OFFSET_WORDS,
   PAV_WORDS,
+  PORTION_WORDS,
   PRICE_SUFFIXES,
   SEPARATORS,
   VERBS_BEFORE_DO,
@@ -20,14 +23,18 @@ export interface Token {
   text: string;
   /** The offset of the token in its line. */
   offset: number;
+  /** True for "achar" in "aam ka achar". */
+  followsLinkingWord: boolean;
 }
 
 const TOKEN_PATTERN =
   /\d+\/\d+|\d+(?:,000)?(?:\.\d+)?|\B\.\d+|[a-z\u00E0-\u00F6'’]+|[\u0900-\u0963]+|[\u0620-\u06D3\u0980-\u0DFF]+|[,;।|+&×*₹]/gi;
 
-/** Like `normalizeText`, keeping "1½" from becoming "11/2". */
+/** Like `normalizeText`, keeping "1½" from becoming "11/2" and reading "k.g" as "kg". */
 export function normalizeLine(line: string): string {
-  return normalizeText(line.replace(/[¼½¾]/g, ' $&')).replace(/(\d) ?[⁄/] ?(\d)/g, '$1/$2');
+  return normalizeText(line.replace(/[¼½¾]/g, ' $&'))
+    .replace(/(\d) ?[⁄/] ?(\d)/g, '$1/$2')
+    .replace(/(\d ?)k\.g\b/gi, '$1kg');
 }
 
 function classifyToken(text: string, previousText: string): Token['kind'] {
@@ -41,13 +48,32 @@ function classifyToken(text: string, previousText: string): Token['kind'] {
   return findUnit(text) ? 'unit' : 'name';
 }
 
+export function getTokenWord({ text }: Token): Word {
+  return getWord(text === '&' ? 'and' : text.replace(/['’]/g, ''));
+}
+
+/** Marks `tokens[index]`, which adjoins a dish, as a name if it is a portion: "2 half dal fry". */
+function markPortion(tokens: Token[], index: number): void {
+  const token = tokens[index];
+  const nextKind = tokens[index + 1]?.kind;
+  const beginsAmount = nextKind === 'unit' || tokens[index + 1]?.text === 'a';
+  if (token && PORTION_WORDS.has(token.text) && !beginsAmount) token.kind = 'name';
+}
+
 /** Marks the words of phrases such as "pav bhaji", "5 Star" and "Hide and Seek" as names. */
 function markPhrases(tokens: Token[]): void {
-  const words = tokens.map(({ text }) => getWord(text === '&' ? 'and' : text));
+  const words = tokens.map(getTokenWord);
   for (let index = 0; index < tokens.length; index++) {
-    const wordCount = findPhrase(words, index)?.wordCount ?? 0;
-    if (wordCount < 2) continue;
-    for (const token of tokens.slice(index, index + wordCount)) token.kind = 'name';
+    const phrase = findPhrase(words, index);
+    if (!phrase) continue;
+    const endIndex = index + phrase.wordCount;
+    if (phrase.wordCount > 1) {
+      for (const token of tokens.slice(index, endIndex)) token.kind = 'name';
+    }
+    if (isDish(phrase.concept)) {
+      markPortion(tokens, index - 1);
+      markPortion(tokens, endIndex);
+    }
   }
 }
 
@@ -65,10 +91,12 @@ export function tokenizeLine(line: string): Token[] {
   const tokens: Token[] = [];
   for (const match of line.matchAll(TOKEN_PATTERN)) {
     const text = match[0].toLowerCase();
+    const previousText = tokens[tokens.length - 1]?.text ?? '';
     tokens.push({
-      kind: classifyToken(text, tokens[tokens.length - 1]?.text ?? ''),
+      kind: classifyToken(text, previousText),
       text,
       offset: match.index,
+      followsLinkingWord: LINKING_WORDS.has(previousText),
     });
   }
   markPhrases(tokens);

@@ -6,18 +6,18 @@ const NUMBER_SPELLINGS: [number, string][] = [
   [0.25, 'quarter'],
   [0.5, 'half aadha adha aadhi adhi aadhe adhe aada आधा आधी आधे हाफ'],
   [0.75, 'paun pauna pona पौन पौना'],
-  [1, 'one a an ek एक'],
+  [1, 'one a an ek एक वन'],
   [1.5, 'dedh ded derh dhed डेढ़ डेढ डेड़'],
-  [2, 'two do दो'],
+  [2, 'two do दो टू'],
   [2.5, 'dhai dhaai dhayi adhai ढाई अढ़ाई'],
-  [3, 'three teen तीन'],
-  [4, 'four char chaar चार'],
-  [5, 'five panch paanch pach पांच पाँच'],
-  [6, 'six chhe che chhah chah cheh छह छः छे छ'],
-  [7, 'seven saat सात'],
-  [8, 'eight aath ath आठ'],
-  [9, 'nine nau नौ'],
-  [10, 'ten das dus दस'],
+  [3, 'three teen तीन थ्री'],
+  [4, 'four char chaar चार फोर'],
+  [5, 'five panch paanch pach पांच पाँच फाइव'],
+  [6, 'six chhe che chhah chah cheh छह छः छे छ सिक्स'],
+  [7, 'seven saat सात सेवन'],
+  [8, 'eight aath ath आठ एट'],
+  [9, 'nine nau नौ नाइन'],
+  [10, 'ten das dus दस टेन'],
   [11, 'eleven gyarah gyara ग्यारह'],
   [12, 'twelve barah baarah बारह'],
   [15, 'fifteen pandrah pandra पंद्रह पन्द्रह'],
@@ -57,6 +57,9 @@ export const SEPARATORS = new Set(splitWords(', ; । | + & and aur और त�
 /** Politeness and request verbs, which name no item. */
 export const FILLER_WORDS = new Set(
   splitWords(`please pls plz kindly send bring get give i me need want also some about of
+    add buy order qty quantity urgent urgently today thanks hi hello namaste sir uncle
+    la le lo lena lao laana aana aao laiye dijiyega dijie dijiyo bhejdena chaiye chahie aaj abhi
+    ला ले लो लेना लाओ आना आओ लाइए दीजिये दीजिएगा भेजिये चाहिये आज अभी नमस्ते अंकल प्लीज
     bhaiya bhaiyya bhai mujhe bhej bhejo bhejna bhejiye bhejdo de dena dedo dijiye lana chahiye bhi
     achha achhi achhe accha acchi acche jaldi lagbhag bhar thoda thodi wala wali wale ka ki ke
     कृपया भैया भाई मुझे भेज भेजो भेजना भेजिए दे देना दीजिए लाना चाहिए भी
@@ -64,4 +67,9 @@ export const FILLER_WORDS = new Set(
 );
 
 /** After one of these verbs, "do" is an auxiliary verb and not the number 2. */
-export const VERBS_BEFORE_DO = new Set(splitWords('bhej de भेज दे'));
+export const VERBS_BEFORE_DO = new Set(splitWords('bhej de la भेज दे ला'));
+
+/** These join the names on either side into one: "aam ka achar", "nimbu wala sabun". */
+export const LINKING_WORDS = new Set(splitWords('ka ki ke wala wali wale का की के वाला वाली वाले'));
+/** Beside a dish, these number words name a portion. */
+export const PORTION_WORDS = new Set(splitWords('half हाफ'));

@@ -1,16 +1,15 @@
 import { getConcept } from '../goods/lexicon';
-import type { ParsedName, Term } from '../goods/parseName';
-import { getCompoundWord, getConsonants, type Word } from '../goods/words';
-import { MIN_CONSONANT_COUNT } from './searchIndex';
+import type { ParsedName } from '../goods/parseName';
+import type { Term } from '../goods/terms';
+import { getCompoundWord, MIN_CONSONANT_COUNT, type Word } from '../goods/words';
 
 function isSameWord(first: Word, second: Word): boolean {
   if (first.key === second.key) return true;
   if (first.isDevanagari === second.isDevanagari) return false;
-  const consonants = getConsonants(first.key);
-  return consonants.length >= MIN_CONSONANT_COUNT && consonants === getConsonants(second.key);
+  return first.consonants.length >= MIN_CONSONANT_COUNT && first.consonants === second.consonants;
 }
 
-function containsTerm(name: ParsedName, term: Term): boolean {
+export function containsTerm(name: ParsedName, term: Term): boolean {
   if (name.terms.some(({ id }) => id === term.id)) return true;
   return term.words.every((word) =>
     name.words.some((nameWord) =>

@@ -36,6 +36,7 @@ export const HOUSEHOLD_TABLES: GoodsTable[] = [
         '1 kg',
         'detergent, washing powder, डिटर्जेंट, वाशिंग पाउडर',
       ],
+      ['Liquid Detergent', 'कपड़े धोने का लिक्विड', '1 litre', 'detergent liquid'],
       [
         'Detergent Bar',
         'कपड़े धोने का साबुन',
@@ -51,8 +52,8 @@ export const HOUSEHOLD_TABLES: GoodsTable[] = [
         'soap',
       ],
       ['Dishwash Liquid', 'बर्तन धोने का लिक्विड', '250 ml', 'dishwash gel, bartan liquid'],
-      ['Floor Cleaner', 'फिनाइल', '500 ml', 'phenyl, phenyle'],
-      ['Toilet Cleaner', 'टॉयलेट क्लीनर', '500 ml', 'bathroom cleaner'],
+      ['Floor Cleaner', 'फिनाइल', '500 ml', 'phenyl, phenyle, bathroom cleaner'],
+      ['Toilet Cleaner', 'टॉयलेट क्लीनर', '500 ml', 'toilet cleaner liquid'],
       ['Scrubber', 'जूना', '1 piece', 'scrub pad', 'sponge'],
       ['Broom', 'झाड़ू', '1 piece', 'jhadu, jharu', 'broom'],
       ['Mop', 'पोछा', '1 piece', 'pocha'],

@@ -5,7 +5,7 @@ export const MEAT_TABLES: GoodsTable[] = [
     category: 'eggs',
     storeTypes: ['general', 'meat'],
     rows: [
-      ['Eggs', 'अंडे', '1 piece', 'anda, ande, एग'],
+      ['Eggs', 'अंडे', '1 piece', 'anda, ande, एग, murgi anda, murgi ande, chicken eggs'],
       ['Country Eggs', 'देसी अंडे', '1 piece', 'desi anda, desi eggs', null, 'Eggs'],
     ],
   },

@@ -42,6 +42,12 @@ export const PACKAGED_TABLES: GoodsTable[] = [
       ['Soy Sauce', 'सोया सॉस', '200 ml', 'soya sauce', null, 'Sauce'],
       ['Peanut Butter', 'पीनट बटर', '350 g', 'moongfali makkhan', 'jar'],
       ['Mayonnaise', 'मेयोनीज़', '250 g', 'mayo', 'jar'],
+      [
+        'Idli Dosa Batter',
+        'इडली डोसा बैटर',
+        '1 kg',
+        'idli and dosa batter, dosa batter, idli batter',
+      ],
       ['Tomato Puree', 'टमाटर प्यूरी', '200 g', 'tamatar puree'],
     ],
   },
@@ -49,7 +55,7 @@ export const PACKAGED_TABLES: GoodsTable[] = [
     category: 'drinks',
     storeTypes: ['general'],
     rows: [
-      ['Tea', 'चाय पत्ती', '250 g', 'chai, chai patti, tea leaves, tea powder', 'hot-beverage'],
+      ['Tea', 'चाय पत्ती', '250 g', 'chai, chai patti, tea leaves, tea powder, टी', 'hot-beverage'],
       ['Coffee', 'कॉफ़ी', '50 g', 'coffee powder, kafi', 'hot-beverage'],
       ['Cold Drink', 'कोल्ड ड्रिंक', '750 ml', 'soft drink, cola'],
       ['Drinking Water', 'पानी', '1 litre', 'pani, water, mineral water', 'droplet'],

@@ -44,6 +44,7 @@ export const PRODUCT_FAMILIES = [
   'mouthwash',
   'baby food, cerelac',
   'insect killer',
+  'rat poison, rat kill, rat killer',
 ];
 
 /** Brands that people say in place of a good, by the id of that good. */
@@ -106,6 +107,8 @@ export const MANUFACTURERS = [
   'dabur, डाबर',
   'everest, एवरेस्ट',
   'dettol, डेटॉल',
+  'chings, chings secret',
+  ...'mtr mdh knorr kissan godrej saffola sunfeast'.split(' '),
 ];
 
 /** Variants that a customer receives only by naming them. */
@@ -120,6 +123,21 @@ export const SPECIALTIES = [
   'soya, soy',
   'dog',
   'pet food',
+  'brown, ब्राउन',
+  'dry, dried, sukha, sukhi, sukhe',
+  'multigrain, multi grain',
+  'gluten free',
+  'hot and sour',
+  'cow dung',
+  'rim block',
+  'aloe vera',
+  ...'sushi jasmine arborio udon jowar singhara kuttu demerara icing seasoning premix'.split(' '),
+];
+
+/** Meat and fish outside the starter goods. */
+export const NON_VEGETARIAN_SPECIALTIES = [
+  'non veg, नॉन वेज',
+  ...'pork ham bacon beef lamb duck turkey tuna squid seafood sausage salami pepperoni'.split(' '),
 ];
 
 /** Words that narrow a good without making it a different good. */
@@ -129,7 +147,6 @@ export const DESCRIPTORS = [
   'yellow, peela, peeli',
   'white, safed',
   'black, kala, kali, kale',
-  'brown, ब्राउन',
   'small, chhota, chhoti, chhote, mini',
   'big, bada, badi, bade, large',
   'whole, sabut, khada',
@@ -142,14 +159,16 @@ export const DESCRIPTORS = [
   'washed, dhuli',
   'full, फुल',
   'half, हाफ',
-  'veg, वेज',
+  'veg, vegetable, veggie, वेज',
+  'eggless, egg free',
+  'mixed',
+  'sona masoori, sona masouri',
   'boneless, बोनलेस',
   'iodised, iodized',
   'pasteurised, pasteurized',
   'alphonso, hapus',
   'nashik',
   '2 minute',
-  'hot and sour',
   'hot and sweet',
   'cream and onion',
   'fruit and nut',
@@ -164,9 +183,13 @@ export const NEUTRAL_WORDS = [
   'loose, khula, khuli',
   'pure, shuddh',
   'plain, sada',
-  'leaves',
+  'leaves, patte, patta',
+  'wala, wali, wale',
   'packet, pack, pouch, पैकेट',
-  ...'premium special regular natural farm quality bottle box jar tin tray bag bar bunch tetra'.split(
+  'ripe, paka, pake, paka hua, pake hue',
+  'bag, thaili, bori',
+  'box, dabbe, dibbi',
+  ...'premium special regular natural farm quality bottle jar tin tray tube sachet bar bunch tetra'.split(
     ' ',
   ),
 ];

@@ -33,6 +33,7 @@ test.each([
   ['Toor Dal', 'Moong Dal'],
   ['Coconut Milk', 'Milk'],
   ['Potato Chips', 'Potato'],
+  ['Masala Noodles', 'Chicken Noodles'],
 ])('does not replace %s with %s', (lineName, name) => {
   expect(
     matchCartLines([{ name: lineName, unit: '1 kg', quantity: 1 }], [{ name, unit: '1 kg' }]),

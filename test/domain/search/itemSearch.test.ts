@@ -71,3 +71,34 @@ test('returns every item of a repeated name', () => {
 test.each(['', '  ', '?!', 'xqzvw', 'constructor', 'fresh'])('returns nothing for %j', (query) => {
   expect(searchNames(['Potato', 'Milk'], query)).toEqual([]);
 });
+
+test.each([
+  ['lemongrass', 'Lemon Grass'],
+  ['ground nuts', 'Mungfali'],
+])('%s finds %s despite a missing or extra space', (query, name) => {
+  expect(searchNames([name], query)).toEqual([name]);
+});
+
+describe('in a catalogue with 301 matches', () => {
+  const names = [...Array.from({ length: 300 }, (_, index) => `Mango Pickle ${index}`), 'Mango'];
+
+  test('a two-letter prefix returns 100 items', () => {
+    expect(searchNames(names, 'ma')).toHaveLength(100);
+  });
+
+  test('a two-letter prefix keeps the shortest name', () => {
+    expect(searchNames(names, 'ma')[0]).toBe('Mango');
+  });
+
+  test.each(['man', 'आम'])('%s returns every match', (query) => {
+    expect(searchNames(names, query)).toHaveLength(301);
+  });
+});
+
+test('falls back to the good if no name has every word', () => {
+  expect(searchNames(['Tomato', 'Onion'], 'laal tamatar')).toEqual(['Tomato']);
+});
+
+test('finds a misspelt phrase in another language', () => {
+  expect(searchNames(['करेला', 'लौकी'], 'bitter guard')).toEqual(['करेला']);
+});

@@ -50,6 +50,15 @@ test.each([
   ['chocolate', 'Horlicks Chocolate'],
   ['chocolate', 'Peanut Butter Dark Chocolate'],
   ['tel', 'Hair Oil'],
+  ['rice', 'Sushi Rice'],
+  ['sugar', 'Brown Sugar'],
+  ['noodles', 'Chicken Noodles'],
+  ['fried rice', 'Egg Fried Rice'],
+  ['momos', 'Pork Momos'],
+  ['thali', 'Non Veg Thali'],
+  ['fried rice', 'Schezwan Fried Rice (Masala)'],
+  ['cake', 'Rat Kill Cake'],
+  ['chole', 'Amaranth Leaves'],
 ])('%s does not become %s', (line, name) => {
   expect(matchShoppingList(line, [createItem(name)])).toMatchObject([
     { item: null, issue: 'not_found' },
@@ -78,6 +87,33 @@ test('leaves the choice within a family to the customer', () => {
   expect(matchShoppingList('dal', [createItem('Toor Dal'), createItem('Moong Dal')])).toMatchObject(
     [{ item: null, issue: 'ambiguous' }],
   );
+});
+
+test.each([
+  ['biryani', ['Chicken Biryani']],
+  ['veg biryani', ['Veg Biryani (Half)', 'Veg Biryani (Full)']],
+  ['naan', ['Butter Naan', 'Garlic Naan']],
+  ['tel', ['Saffola Gold Oil', 'Mustard Oil']],
+  ['juice', ['Mango Juice', 'Apple Juice']],
+])('reports %s as ambiguous among %j', (line, names) => {
+  const items = names.map((name) => createItem(name));
+  expect(matchShoppingList(line, items)).toMatchObject([{ item: null, issue: 'ambiguous' }]);
+});
+
+test.each([
+  ['rice', 'Daily Sona Masoori Raw Rice', 'Indrayani Rice'],
+  ['noodles', 'Maggi 2 Minute Masala Noodles', 'Hakka Noodles'],
+  ['chicken', 'Chicken Curry Cut (Skinless)', 'Chicken Boneless'],
+  ['oats', 'Morning Star Rolled Oats', 'Masala Oats'],
+])('for %s, prefers %s to %s', (line, expectedName, otherName) => {
+  expect(matchShoppingList(line, [createItem(otherName), createItem(expectedName)])).toMatchObject([
+    { item: { name: expectedName } },
+  ]);
+});
+
+test('matches a non-vegetarian item that the line names', () => {
+  const item = createItem('Chicken Noodles');
+  expect(matchShoppingList('chicken noodles', [item])).toMatchObject([{ item }]);
 });
 
 test.each([

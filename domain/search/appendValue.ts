@@ -1,0 +1,6 @@
+/** Appends `value` to the array at `key`, creating the array if `map` has none. */
+export function appendValue<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
+  const values = map.get(key);
+  if (values) values.push(value);
+  else map.set(key, [value]);
+}
