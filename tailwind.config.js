@@ -4,7 +4,8 @@ const { COLORS, GUTTER, RADII } = require('./constants/tokens.ts');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx'] },
+  // Absolute, because the dev entries load this file from their own directories.
+  content: [`${__dirname}/{app,components}/**/*.{ts,tsx}`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
