@@ -5,6 +5,9 @@ import { MAX_PRICE_PAISE, MAX_QUANTITY } from './limits';
 import { parseRupees } from './money';
 import { parsePhone } from './phone';
 
+// A length limit can cut an emoji in half, which leaves a string that Firestore refuses to store.
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+
 // Excludes "/" and Firestore's reserved "__name__" form, so an id is always a valid path segment.
 export const idSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,63}$/));
 export const phoneSchema = z.string().check(z.regex(/^[6-9]\d{9}$/));
@@ -23,13 +26,13 @@ export function createIntegerSchema(minimum: number, maximum: number) {
 
 /** An issue's message is a key of the `validation` translation resource, optionally with ":limit". */
 export function createTextSchema(minLength: number, maxLength: number) {
-  return z
-    .string()
-    .check(
-      z.trim(),
-      z.minLength(minLength, minLength > 1 ? `tooShort:${minLength}` : 'required'),
-      z.maxLength(maxLength, `tooLong:${maxLength}`),
-    );
+  return z.string().check(
+    z.overwrite((text: string) => text.replace(LONE_SURROGATES, '')),
+    z.trim(),
+    z.minLength(minLength, minLength > 1 ? `tooShort:${minLength}` : 'required'),
+    // z.maxLength counts code points, whereas the Firestore rules count UTF-16 code units.
+    z.refine((text: string) => text.length <= maxLength, `tooLong:${maxLength}`),
+  );
 }
 
 // The `…InputSchema`s parse what a person enters in a form.

@@ -72,7 +72,7 @@ export function addToLines(lines: CartLine[], change: CartLine): CartLine[] {
           ? { ...line, quantity: Math.min(MAX_QUANTITY, line.quantity + change.quantity) }
           : line,
       )
-    : [...lines, change];
+    : [...lines, { ...change, quantity: Math.min(MAX_QUANTITY, change.quantity) }];
   return changedLines.filter((line) => line.quantity > 0);
 }
 
