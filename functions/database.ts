@@ -1,8 +1,10 @@
 import type {
   CollectionReference,
+  DocumentReference,
   DocumentSnapshot,
   Firestore,
   Timestamp,
+  Transaction,
 } from 'firebase-admin/firestore';
 
 import type { Address } from '@/domain/account/address';
@@ -61,4 +63,22 @@ export function getDocumentRef<Name extends keyof Documents>(
 export function getDataWithId<Data extends object>(snapshot: DocumentSnapshot<Data>) {
   const data = snapshot.data();
   return data && { ...data, id: snapshot.id };
+}
+
+type DataOfRefs<Refs> = {
+  [Index in keyof Refs]: Refs[Index] extends DocumentReference<infer Data>
+    ? Data | undefined
+    : never;
+};
+
+/**
+ * Reads the data of `refs` in one request. With parallel requests, an abort of one fails the others
+ * with an error that `runTransaction` does not retry.
+ */
+export async function readDocuments<Refs extends DocumentReference[]>(
+  transaction: Transaction,
+  ...refs: Refs
+): Promise<DataOfRefs<Refs>> {
+  const snapshots = await transaction.getAll(...refs);
+  return snapshots.map((snapshot) => snapshot.data()) as DataOfRefs<Refs>;
 }

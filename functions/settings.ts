@@ -1,11 +1,13 @@
 export const HASH_SECRET_NAME = 'THAILA_HASH_SECRET';
 
-type SettingName =
-  | typeof HASH_SECRET_NAME
-  | 'ANDROID_PACKAGE'
-  | 'ANDROID_CERT_FINGERPRINTS'
-  | 'IOS_APP_ID'
-  | 'APP_STORE_URL';
+export const WEB_SETTING_NAMES = [
+  'ANDROID_PACKAGE',
+  'ANDROID_CERT_FINGERPRINTS',
+  'IOS_APP_ID',
+  'APP_STORE_URL',
+] as const;
+
+type SettingName = typeof HASH_SECRET_NAME | (typeof WEB_SETTING_NAMES)[number];
 
 // Settings are read per call because the Firebase CLI imports the functions without an environment.
 export function getSetting(name: SettingName): string | undefined {

@@ -1,5 +1,5 @@
 import { DELETED_USER_ID, DELETED_USER_NAME, type Role } from '@/domain/account/user';
-import type { Order } from '@/domain/orders/order';
+import { type Order, REASON_CODES } from '@/domain/orders/order';
 
 import type { ServerContext } from '../context';
 import { getDataWithId, getDocumentRef } from '../database';
@@ -31,7 +31,12 @@ export function anonymizeOrder(context: ServerContext, orderId: string, role: Ro
   return context.db.runTransaction(async (transaction) => {
     const storedOrder = getDataWithId(await transaction.get(orderRef));
     if (!storedOrder || storedOrder[`${role}Id`] === DELETED_USER_ID) return;
-    const order = { ...storedOrder, ...ANONYMOUS_FIELDS[role] };
+    const anonymousFields = {
+      ...ANONYMOUS_FIELDS[role],
+      // A reason that the owner typed may name either party.
+      rejectReason: REASON_CODES.find((code) => code === storedOrder.rejectReason) ?? null,
+    };
+    const order = { ...storedOrder, ...anonymousFields };
 
     if (order.status === 'received') {
       const status = role === 'customer' ? 'cancelled' : 'rejected';
@@ -53,7 +58,7 @@ export function anonymizeOrder(context: ServerContext, orderId: string, role: Ro
         role,
       );
     } else {
-      transaction.update(orderRef, ANONYMOUS_FIELDS[role]);
+      transaction.update(orderRef, anonymousFields);
     }
   });
 }

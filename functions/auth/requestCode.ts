@@ -72,6 +72,16 @@ async function storeCodeHash(
   });
 }
 
+/** Clears the resend interval too, because the app takes `resend_too_soon` to mean that a code was sent. */
+function discardUnsentCode(context: ServerContext, phone: string, code: string): Promise<void> {
+  const codeRef = getSignInCodeRef(context, phone);
+  return context.db.runTransaction(async (transaction) => {
+    const storedCode = (await transaction.get(codeRef)).data();
+    if (storedCode?.codeHash !== hashSignInCode(context, phone, code)) return;
+    transaction.update(codeRef, { codeHash: null, sentAt: 0 });
+  });
+}
+
 export const requestCode: PublicHandler<'requestCode'> = async (
   context,
   { phone, language = 'en' },
@@ -88,6 +98,7 @@ export const requestCode: PublicHandler<'requestCode'> = async (
     await context.smsSender.send({ to: `${COUNTRY_CODE}${phone}`, text, code });
   } catch (error) {
     logError('SmsSender.send', error);
+    await discardUnsentCode(context, phone, code);
     throw new AppError({ code: 'sms_unavailable' });
   }
   return null;

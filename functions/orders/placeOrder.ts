@@ -10,9 +10,8 @@ import { calculateOrderTotal } from '@/domain/orders/lines';
 import type { Order, OrderLine } from '@/domain/orders/order';
 import { getBlockedCustomerId } from '@/domain/stores/blockedCustomer';
 
-import { requireUser } from '../account/requireUser';
 import type { Handler } from '../context';
-import { type Documents, getDataWithId, getDocumentRef } from '../database';
+import { type Documents, getDataWithId, getDocumentRef, readDocuments } from '../database';
 import { deriveOrderId } from './orderAccess';
 import { saveOrderChange } from './saveOrderChange';
 
@@ -24,28 +23,26 @@ async function readOrderInputs(
   request: OrderRequest,
   userId: string,
 ) {
-  const itemRefs = request.lines.map((line) => getDocumentRef(db, 'items', line.itemId));
-  const [customer, store, address, activity, block, voidedRequest, items] = await Promise.all([
-    requireUser(db, userId, transaction),
-    transaction.get(getDocumentRef(db, 'stores', request.storeId)),
-    transaction.get(getDocumentRef(db, 'addresses', request.addressId)),
-    transaction.get(getDocumentRef(db, 'customerActivity', userId)),
-    transaction.get(
+  const [customer, store, address, activity = {}, block, voidedRequest, ...items] =
+    await readDocuments(
+      transaction,
+      getDocumentRef(db, 'users', userId),
+      getDocumentRef(db, 'stores', request.storeId),
+      getDocumentRef(db, 'addresses', request.addressId),
+      getDocumentRef(db, 'customerActivity', userId),
       getDocumentRef(db, 'blockedCustomers', getBlockedCustomerId(request.storeId, userId)),
-    ),
-    transaction.get(
       getDocumentRef(db, 'voidedOrderRequests', deriveOrderId(userId, request.requestId)),
-    ),
-    transaction.getAll(...itemRefs),
-  ]);
+      ...request.lines.map((line) => getDocumentRef(db, 'items', line.itemId)),
+    );
+  if (!customer) throw new AppError({ code: 'account_required' });
   return {
     customer,
-    store: store.data(),
-    address: address.data(),
-    activity: activity.data() ?? {},
-    isBlocked: block.exists,
-    isVoided: voidedRequest.exists,
-    items: items.map((item) => item.data()),
+    store,
+    address,
+    activity,
+    isBlocked: block !== undefined,
+    isVoided: voidedRequest !== undefined,
+    items,
   };
 }
 

@@ -1,6 +1,6 @@
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
-import type { Role } from '@/domain/account/user';
+import { DELETED_USER_ID, type Role } from '@/domain/account/user';
 import { formatRupees } from '@/domain/money';
 import { NOTIFICATION_CHANNELS, type OrderEvent } from '@/domain/orders/notification';
 import { getOrderCode, type Order } from '@/domain/orders/order';
@@ -32,7 +32,7 @@ export async function saveOrderChange(
 
   transaction.set(getDocumentRef(db, 'orders', orderId), orderFields);
 
-  if (WAIT_ENDING_EVENTS.includes(event)) {
+  if (WAIT_ENDING_EVENTS.includes(event) && order.customerId !== DELETED_USER_ID) {
     const activityRef = getDocumentRef(db, 'customerActivity', order.customerId);
     transaction.set(
       activityRef,

@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { getPhotoRef } from '../catalogue/photos';
 import { getCollection } from '../database';
+import { logError } from '../logging';
 import { getAndroidAssetLinks, getAppleSiteAssociation } from './appLinks';
 import { renderLandingPage } from './landingPage';
 
@@ -26,8 +27,7 @@ function createResponse(
   return { status, headers, body };
 }
 
-/** Serves photos, store landing pages and the app-link files from one origin. */
-export async function handleWebRequest(db: Firestore, path: string) {
+async function routeRequest(db: Firestore, path: string) {
   if (path === '/.well-known/assetlinks.json') {
     return createResponse(200, 'application/json', JSON.stringify(getAndroidAssetLinks()));
   }
@@ -47,4 +47,14 @@ export async function handleWebRequest(db: Firestore, path: string) {
   if (photo) return createResponse(200, 'image/jpeg', photo.bytes, CACHE_FOREVER);
 
   return createResponse(404, 'text/plain', 'Not found');
+}
+
+/** Serves photos, store landing pages and the app-link files from one origin. */
+export async function handleWebRequest(db: Firestore, path: string) {
+  try {
+    return await routeRequest(db, path);
+  } catch (error) {
+    logError('web', error);
+    return createResponse(503, 'text/plain', 'Service unavailable', 'no-store');
+  }
 }
