@@ -7,6 +7,7 @@ import { nativeAdapters } from '@/nativeAdapters';
 import { getPorts } from '@/test/emulators/settings';
 
 import { startDevApp } from '../startDevApp';
+import { ExpoGoPinMap } from './ExpoGoPinMap';
 
 const host = process.env.EXPO_PUBLIC_EMULATOR_HOST;
 if (!host)
@@ -20,6 +21,7 @@ startDevApp({
   persistence: getReactNativePersistence(nativeAdapters.tokenStorage),
   adapters: {
     ...nativeAdapters,
+    PinMap: ExpoGoPinMap,
     linkOrigin: createURL('/').replace(/\/$/, ''),
     notifications: {
       ...nativeAdapters.notifications,

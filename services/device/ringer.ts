@@ -15,6 +15,8 @@ export function startRinging(): () => void {
   return () => {
     Vibration.cancel();
     player.pause();
+    // remove() only unregisters the player. release() frees its native decoder.
     player.remove();
+    player.release();
   };
 }
