@@ -18,7 +18,7 @@ export default function RootLayout() {
   if (!isReady) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView role="main">
       <KeyboardProvider>
         <DialogHost>
           <StatusBar style="dark" />

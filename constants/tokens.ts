@@ -35,6 +35,7 @@ export type FontSize = keyof typeof FONT_SIZES;
 // Poppins' ascent plus descent, which is the least that keeps Devanagari marks unclipped.
 export const LINE_HEIGHT_RATIO = 1.4;
 export const LARGE_TEXT_SCALE = 1.25;
+export const MAX_TEXT_SCALE = 2;
 
 export const RADII = { control: 14, card: 18, sheet: 24 } as const;
 export const GUTTER = 20;

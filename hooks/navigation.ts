@@ -1,4 +1,4 @@
-import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { router, useFocusEffect, useNavigation, useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -63,6 +63,7 @@ export function useCloseScreen(hasUnsavedChanges = false): () => void {
   const { t } = useLocale();
   const showDialog = useShowDialog();
   const navigation = useNavigation();
+  const container = useNavigationContainerRef();
   const isClosing = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
@@ -73,7 +74,7 @@ export function useCloseScreen(hasUnsavedChanges = false): () => void {
         confirmLabel: t('common.discard'),
         dismissLabel: t('common.keepEditing'),
       }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (canLeave) container.dispatch(data.action);
   });
 
   return () => {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
-import { useShowDialog } from '@/contexts/ShowDialogContext';
+import { type DialogOptions, useShowDialog } from '@/contexts/ShowDialogContext';
 import { AppError } from '@/domain/api/errors';
 import { describeError } from '@/translation/describeError';
 
@@ -42,4 +42,16 @@ export function useAction<Args extends unknown[]>(
   }
 
   return { run, ...state };
+}
+
+/** Like `useAction`, but runs `action` only after the user confirms `dialog`. */
+export function useConfirmedAction(dialog: DialogOptions, action: () => Promise<unknown>) {
+  const showDialog = useShowDialog();
+  const { run, isPending } = useAction(action);
+  return {
+    isPending,
+    async run() {
+      if (await showDialog(dialog)) await run();
+    },
+  };
 }

@@ -1,8 +1,9 @@
 import { noop } from 'es-toolkit';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { getQueryStore } from '@/services/liveQuery/queryStore';
 import type { LiveQuery, QueryState } from '@/services/liveQuery/types';
+import { trackStaleQuery } from '@/state/queryFailures';
 
 export interface QueryResult<Data> extends QueryState<Data> {
   retry: () => void;
@@ -15,5 +16,7 @@ const IDLE_STORE = { subscribe: () => noop, getState: () => IDLE_STATE, retry: n
 export function useLiveQuery<Data>(query: LiveQuery<Data> | null): QueryResult<Data> {
   const store = query ? getQueryStore(query) : IDLE_STORE;
   const state = useSyncExternalStore<QueryState<Data>>(store.subscribe, store.getState);
+  const isStale = state.status === 'failed' && state.data !== undefined;
+  useEffect(() => (isStale ? trackStaleQuery() : undefined), [isStale]);
   return { ...state, retry: store.retry };
 }

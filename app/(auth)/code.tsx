@@ -1,11 +1,13 @@
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { OtpInputRef } from 'react-native-otp-entry';
 
 import { CodeInput } from '@/components/account/CodeInput';
 import { Screen } from '@/components/frame/Screen';
 import { ErrorBanner } from '@/components/ui/Banner';
 import { ActionButton, Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { AppError } from '@/domain/api/errors';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { formatPhone } from '@/domain/phone';
 import { getSecondsUntil, SECOND_MS } from '@/domain/time';
@@ -29,7 +31,16 @@ function CodeForm({ phone, resendAt }: { phone: string; resendAt: number }) {
   const { t } = useLocale();
   const [code, setCode] = useState('');
   const seconds = getSecondsUntil(resendAt, useNow(SECOND_MS));
-  const verify = useAction((enteredCode: string) => signInWithCode(phone, enteredCode), 'inline');
+  const inputRef = useRef<OtpInputRef>(null);
+  const verify = useAction(async (enteredCode: string) => {
+    try {
+      await signInWithCode(phone, enteredCode);
+    } catch (error) {
+      if (error instanceof AppError && error.details.code === 'wrong_code')
+        inputRef.current?.setValue('');
+      throw error;
+    }
+  }, 'inline');
   const resend = useAction(() => requestSignInCode(phone));
 
   function handleCodeChange(newCode: string) {
@@ -54,7 +65,7 @@ function CodeForm({ phone, resendAt }: { phone: string; resendAt: number }) {
       <Text size="large" weight="semibold">
         {formatPhone(phone)}
       </Text>
-      <CodeInput onChange={handleCodeChange} />
+      <CodeInput inputRef={inputRef} onChange={handleCodeChange} />
       <ErrorBanner message={verify.errorMessage} />
       <ActionButton
         variant="link"

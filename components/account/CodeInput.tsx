@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import type { RefObject } from 'react';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { COLORS, RADII } from '@/constants/tokens';
@@ -7,10 +7,15 @@ import { normalizeText } from '@/domain/text';
 import { useLocale } from '@/hooks/useLocale';
 import { useFontStyle } from '@/hooks/useTextScale';
 
-export function CodeInput({ onChange }: { onChange: (code: string) => void }) {
+export function CodeInput({
+  inputRef,
+  onChange,
+}: {
+  inputRef: RefObject<OtpInputRef | null>;
+  onChange: (code: string) => void;
+}) {
   const { t } = useLocale();
   const font = useFontStyle('title', 'bold');
-  const inputRef = useRef<OtpInputRef>(null);
   return (
     <OtpInput
       ref={inputRef}
@@ -18,7 +23,7 @@ export function CodeInput({ onChange }: { onChange: (code: string) => void }) {
       hideStick
       focusColor={COLORS.ink}
       onTextChange={onChange}
-      textProps={{ maxFontSizeMultiplier: 1.3 }}
+      textProps={{ allowFontScaling: false }}
       textInputProps={{
         'aria-label': t('auth.codeLabel'),
         style: font,

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { Pressable, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -6,6 +7,7 @@ import { useTextLayout } from '@/hooks/useTextScale';
 import { reconnectToServer } from '@/services/device/network';
 import { useConnection } from '@/state/connection';
 import { useStorageFault } from '@/state/persistedState';
+import { useStaleQueryCount } from '@/state/queryFailures';
 
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Layout';
@@ -52,12 +54,18 @@ export function ConnectionNotices() {
   const { isShort } = useTextLayout();
   const { hasNetwork, isServerReachable } = useConnection();
   const { fault } = useStorageFault();
+  const hasStaleQuery = useStaleQueryCount() > 0;
+  const [connectionTitle] = compact([
+    !hasNetwork && t('alerts.noInternet'),
+    !isServerReachable && t('alerts.weakConnection'),
+    hasStaleQuery && t('alerts.updateFailed'),
+  ]);
   return (
     <>
-      {!(hasNetwork && isServerReachable) && (
+      {connectionTitle !== undefined && (
         <Notice
           icon="wifi-off"
-          title={t(hasNetwork ? 'alerts.weakConnection' : 'alerts.noInternet')}
+          title={connectionTitle}
           message={isShort ? undefined : t('alerts.showingSaved')}
           actionLabel={t('common.retry')}
           onPress={reconnectToServer}

@@ -1,12 +1,12 @@
 import { compact, uniq } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import type { Item } from '@/domain/catalogue/item';
 import { suggestStarterItems } from '@/domain/catalogue/starterItems';
-import { formatAmount, getLoosePricing } from '@/domain/catalogue/units';
+import { formatAmount, getLoosePricing, getPricePerKg } from '@/domain/catalogue/units';
 import { getCategoryDisplayName } from '@/domain/goods';
-import { formatShelfPrice, parseRupees } from '@/domain/money';
+import { formatPriceInput, formatShelfPrice, parseRupees } from '@/domain/money';
 import type { ItemForm } from '@/hooks/catalogue/useItemForm';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -24,7 +24,8 @@ const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
 function NameField({ form: { control, setValue } }: { form: ItemForm }) {
   const { t, language } = useLocale();
   const name = useWatch({ control, name: 'name' });
-  const suggestions = suggestStarterItems(name, language);
+  const isEdited = useFormState({ control, name: 'name' }).dirtyFields.name;
+  const suggestions = isEdited ? suggestStarterItems(name, language) : [];
 
   function applySuggestion(item: Item) {
     for (const field of ['name', 'category', 'unit'] as const)
@@ -58,14 +59,20 @@ function PricingFields({ form: { control, setValue } }: { form: ItemForm }) {
     control,
     name: ['price', 'unit', 'looseStepGrams'],
   });
-  const pricePerKg = parseRupees(priceText);
-  const loosePricing = stepGrams && pricePerKg ? getLoosePricing(pricePerKg, stepGrams) : null;
+  const price = parseRupees(priceText);
+  const loosePricing = stepGrams && price ? getLoosePricing(price, stepGrams) : null;
   const formatUnit = (unitText: string) => formatAmount(unitText, 1, language);
 
   function setLooseStep(grams: number | null) {
     setValue('looseStepGrams', grams, AS_USER_INPUT);
-    // The typed price is per kilogram, also if the owner then turns loose selling off again.
+  }
+
+  function startSellingLoose() {
+    const convertedPrice = price && getPricePerKg(price, unit);
+    if (convertedPrice) setValue('price', formatPriceInput(convertedPrice), AS_USER_INPUT);
+    // The price is now per kilogram, also if the owner turns loose selling off again.
     setValue('unit', formatUnit('1 kg'), AS_USER_INPUT);
+    setLooseStep(INITIAL_LOOSE_STEP_GRAMS);
   }
 
   return (
@@ -80,7 +87,7 @@ function PricingFields({ form: { control, setValue } }: { form: ItemForm }) {
       <SwitchRow
         label={t('item.soldLoose')}
         isOn={stepGrams !== null}
-        onChange={(isOn) => setLooseStep(isOn ? INITIAL_LOOSE_STEP_GRAMS : null)}
+        onChange={(isOn) => (isOn ? startSellingLoose() : setLooseStep(null))}
       />
       {stepGrams ? (
         <Chips

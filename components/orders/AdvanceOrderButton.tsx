@@ -1,8 +1,9 @@
 import type { Order } from '@/domain/orders/order';
-import { useOrderStatusAction } from '@/hooks/orders/useOrderStatusAction';
+import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
+import { callFunction } from '@/services/firebase/callFunction';
 
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/Button';
 
 interface AdvanceOrderButtonProps {
   order: Order;
@@ -17,23 +18,20 @@ export function AdvanceOrderButton({
   isOnCard = false,
 }: AdvanceOrderButtonProps) {
   const { t } = useLocale();
-  const { run, isPending } = useOrderStatusAction();
   const isReceived = order.status === 'received';
+  const transition = isReceived
+    ? ({ status: 'accepted', deliveryMinutes } as const)
+    : ({ status: 'delivered' } as const);
+  const advance = useAction(() =>
+    callFunction('updateOrderStatus', { ...transition, orderId: order.id }),
+  );
   const deliverLabel = t(isOnCard ? 'owner.delivered' : 'owner.markDelivered');
   return (
-    <Button
-      needsConnection
+    <ActionButton
       variant={isOnCard || isReceived ? 'brand' : 'primary'}
       icon="check"
       label={isReceived ? t('owner.accept') : deliverLabel}
-      isPending={isPending}
-      onPress={() =>
-        run(
-          isReceived
-            ? { orderId: order.id, status: 'accepted', deliveryMinutes }
-            : { orderId: order.id, status: 'delivered' },
-        )
-      }
+      action={advance}
     />
   );
 }

@@ -6,7 +6,7 @@ import { formatRupees } from '@/domain/money';
 import { canReviewOrder, getOrderCode, isOrderOpen, type Order } from '@/domain/orders/order';
 import { useReorder } from '@/hooks/cart/useReorder';
 import { openOtherStores } from '@/hooks/navigation';
-import { useCancelOrder } from '@/hooks/orders/useOrderStatusAction';
+import { useCancelOrder } from '@/hooks/orders/useCancelOrder';
 import { useContactActions } from '@/hooks/useContactActions';
 import { useLocale } from '@/hooks/useLocale';
 import { useTextLayout } from '@/hooks/useTextScale';
@@ -97,7 +97,7 @@ export function CustomerOrder({ order }: { order: Order }) {
       {order.reviewed && <Pill tone="success" label={t('reviews.thanks')} />}
       <OrderReceipt order={order} />
       {isOpen && <ReadAloudButton lines={order.lines.map(toRequestedLine)} total={order.total} />}
-      {order.closedAt !== null && (
+      {!isOpen && (
         <ActionButton
           variant="outline"
           icon="repeat"

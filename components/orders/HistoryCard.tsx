@@ -1,5 +1,5 @@
 import { formatRupees } from '@/domain/money';
-import type { Order } from '@/domain/orders/order';
+import { isOrderOpen, type Order } from '@/domain/orders/order';
 import { useReorder } from '@/hooks/cart/useReorder';
 import { openOrder } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
@@ -39,7 +39,7 @@ export function HistoryCard({ order }: { order: Order }) {
           label={t('common.view')}
           onPress={() => openOrder(order, 'customer')}
         />
-        {order.closedAt !== null && (
+        {!isOrderOpen(order) && (
           <ActionButton variant="brand" label={t('orders.reorder')} action={reorder} />
         )}
       </Columns>

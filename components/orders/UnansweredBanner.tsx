@@ -4,7 +4,7 @@ import {
   UNANSWERED_ORDER_THRESHOLD_MS,
 } from '@/domain/orders/order';
 import { openOtherStores } from '@/hooks/navigation';
-import { useCancelOrder } from '@/hooks/orders/useOrderStatusAction';
+import { useCancelOrder } from '@/hooks/orders/useCancelOrder';
 import { useContactActions } from '@/hooks/useContactActions';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';

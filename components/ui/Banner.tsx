@@ -20,7 +20,11 @@ export function Banner({ tone, icon, title, message, children }: BannerProps) {
   const { surface, color } = TONES[tone];
   const liveRegionProps = useAnnouncement(title);
   return (
-    <View {...liveRegionProps} className={`gap-2 rounded-card px-3.5 py-3 ${surface}`}>
+    <View
+      testID="banner"
+      {...liveRegionProps}
+      className={`gap-2 rounded-card px-3.5 py-3 ${surface}`}
+    >
       <View className="flex-row items-center gap-3">
         <Icon name={icon} color={color} />
         <View className="flex-1">

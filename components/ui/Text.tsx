@@ -9,9 +9,6 @@ import {
 } from '@/constants/tokens';
 import { useFontStyle } from '@/hooks/useTextScale';
 
-// Like Android's own non-linear scaling, text that is already large grows less.
-const MAX_SCALED_FONT_SIZE = 42;
-
 interface TextProps extends NativeTextProps {
   size?: FontSize;
   weight?: FontWeight;
@@ -29,7 +26,7 @@ export function Text({
   const lineHeight = Math.ceil(font.fontSize * LINE_HEIGHT_RATIO);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / font.fontSize)}
+      allowFontScaling={false}
       style={[{ ...font, lineHeight, color: COLORS[color], maxWidth: '100%' }, style]}
       {...props}
     />

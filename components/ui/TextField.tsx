@@ -24,6 +24,7 @@ export function BareInput({
     <TextInput
       placeholderTextColor={COLORS.secondary}
       cursorColor={COLORS.ink}
+      allowFontScaling={false}
       style={useFontStyle('body', weight)}
       className={`min-h-12 min-w-0 flex-1 text-ink web:outline-none ${className}`}
       {...props}

@@ -8,13 +8,14 @@ import { ROOT_DIRECTORY } from '@/scripts/paths';
 export function runExpo(
   projectDirectory: string,
   args: string[],
-  options: Pick<Options, 'env' | 'stdio' | 'reject'> = {},
+  options: Pick<Options, 'stdio' | 'reject'> & { env?: Record<string, string> } = {},
 ) {
   return execa('expo', args, {
     ...options,
     cwd: path.resolve(ROOT_DIRECTORY, projectDirectory),
     preferLocal: true,
     env: {
+      ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',

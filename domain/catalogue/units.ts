@@ -124,3 +124,10 @@ export function getLoosePricing(pricePerKg: number, stepGrams: number) {
     price: Math.max(1, Math.round((pricePerKg * stepGrams) / KILOGRAM.factor)),
   };
 }
+
+/** Returns what a kilogram costs when `unitText` costs `price`, or null if it is not a weight. */
+export function getPricePerKg(price: number, unitText: string): number | null {
+  const measure = parseMeasure(unitText);
+  if (measure?.unit.dimension !== KILOGRAM.dimension) return null;
+  return Math.round((price * KILOGRAM.factor) / getBaseAmount(measure));
+}

@@ -1,14 +1,13 @@
 import { delay } from 'es-toolkit';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
-import { useShowDialog } from '@/contexts/ShowDialogContext';
 import { useUser } from '@/contexts/UserContext';
 import { SECOND_MS } from '@/domain/time';
 import { signOutOfFirebase } from '@/services/auth';
 import { unregisterDeviceToken } from '@/services/deviceTokens';
 import { callFunction } from '@/services/firebase/callFunction';
 
-import { useAction } from '../useAction';
+import { useConfirmedAction } from '../useAction';
 import { useLocale } from '../useLocale';
 
 // Signing out must work offline. The next sign-in on this device takes over a leftover token.
@@ -18,7 +17,6 @@ export function useAccountActions() {
   const { t } = useLocale();
   const { notifications } = useAdapters();
   const { storeId } = useUser();
-  const showDialog = useShowDialog();
 
   async function endSession() {
     await Promise.race([
@@ -28,28 +26,23 @@ export function useAccountActions() {
     await signOutOfFirebase();
   }
 
-  const signOut = useAction(async () => {
-    const dialog = {
+  const signOut = useConfirmedAction(
+    {
       title: t('profile.signOutTitle'),
       message: t('profile.signOutMessage'),
       confirmLabel: t('profile.signOut'),
-    };
-    if (await showDialog(dialog)) await endSession();
-  });
+    },
+    endSession,
+  );
 
-  const deleteAccount = useAction(async () => {
-    const message = t(storeId ? 'profile.deleteOwnerMessage' : 'profile.deleteMessage');
-    if (
-      !(await showDialog({
-        title: t('profile.deleteTitle'),
-        message,
-        confirmLabel: t('profile.deleteConfirm'),
-      }))
-    )
-      return;
-    await callFunction('deleteAccount', {});
-    await endSession();
-  });
+  const deleteAccount = useConfirmedAction(
+    {
+      title: t('profile.deleteTitle'),
+      message: t(storeId ? 'profile.deleteOwnerMessage' : 'profile.deleteMessage'),
+      confirmLabel: t('profile.deleteConfirm'),
+    },
+    () => callFunction('deleteAccount', {}).then(endSession),
+  );
 
   return { signOut, deleteAccount };
 }

@@ -16,7 +16,7 @@ import { createDocumentId } from '@/services/firebase/firestore';
 import { deleteItem, writeItems } from '@/services/items';
 
 import { useCloseScreen } from '../navigation';
-import { useAction } from '../useAction';
+import { useAction, useConfirmedAction } from '../useAction';
 import { useLocale } from '../useLocale';
 
 /** Edits `item`, or creates a new item in the catalogue `items`. */
@@ -69,18 +69,13 @@ export function useItemForm(item: Item | undefined, items: Item[]) {
     }),
   );
 
-  const remove = useAction(async () => {
-    if (!item) return;
-    if (
-      !(await showDialog({
-        title: t('item.deleteTitle', { name: item.name }),
-        confirmLabel: t('common.delete'),
-      }))
-    )
-      return;
-    await deleteItem(storeId, item);
-    closeScreen();
-  });
+  const remove = useConfirmedAction(
+    { title: t('item.deleteTitle', { name: item?.name }), confirmLabel: t('common.delete') },
+    async () => {
+      if (item) await deleteItem(storeId, item);
+      closeScreen();
+    },
+  );
 
   return { form, newPhoto, setNewPhoto, save, remove };
 }

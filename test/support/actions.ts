@@ -108,3 +108,48 @@ export async function swipeSlider(page, { fraction = 1, verticalDrift = 0 } = {}
   );
   await page.mouse.up();
 }
+
+export async function expectSwipeToSendNothing(page, swipeOptions = {}) {
+  const requestUrls = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+  await swipeSlider(page, swipeOptions);
+  // The thumb takes longer to return than a request takes to start.
+  await expect(getElements(page, 'confirm-thumb')).toHaveCSS(
+    'transform',
+    'matrix(1, 0, 0, 1, 0, 0)',
+  );
+  expect(requestUrls.filter((url) => url.endsWith('/placeOrder'))).toEqual([]);
+}
+
+export async function openDefaultCart(openApp, customer, store) {
+  const page = await openApp(customer, `/store/${store.id}`);
+  await addDefaultItems(page);
+  await openCart(page);
+  await expect(getButton(page, 'Or tap here to confirm')).toBeEnabled();
+  return page;
+}
+
+export async function chooseFile(page, buttonName, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await chooser.setFiles(file);
+}
+
+export function pollNotificationTitles(page) {
+  return expect.poll(() =>
+    page.evaluate(() => window.deviceLog.notifications.map(({ title }) => title)),
+  );
+}
+
+/** A recycling list's DOM order is not its visual order, so this sorts the rows by position. */
+export function expectTopToBottom(rows, patterns) {
+  const readTexts = () =>
+    rows.evaluateAll((elements) =>
+      elements
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((element) => element.textContent),
+    );
+  return expect.poll(readTexts).toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
+}

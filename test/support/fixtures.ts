@@ -33,7 +33,7 @@ function recordDeviceCalls() {
   window.open = (url) => void log.openedUrls.push(String(url));
   // No test may leave the app for the dialer or a map site.
   window.navigation.addEventListener('navigate', (event) => {
-    if (event.destination.url.startsWith(location.origin)) return;
+    if (event.downloadRequest || event.destination.url.startsWith(location.origin)) return;
     log.openedUrls.push(event.destination.url);
     event.preventDefault();
   });

@@ -1,6 +1,7 @@
 export const en = {
   noInternet: 'No internet',
   weakConnection: 'Internet too weak',
+  updateFailed: 'Could not get the latest',
   showingSaved: 'Phone offline. Showing saved details.',
   off: 'Alerts are off. You may miss orders.',
   turnOn: 'Turn on alerts',
@@ -21,6 +22,7 @@ export const en = {
 export const hi: typeof en = {
   noInternet: 'इंटरनेट नहीं है',
   weakConnection: 'इंटरनेट कमज़ोर है',
+  updateFailed: 'नई जानकारी नहीं आ पाई',
   showingSaved: 'पहले की जानकारी दिख रही है।',
   off: 'अलर्ट बंद हैं। ऑर्डर छूट सकते हैं।',
   turnOn: 'अलर्ट चालू करें',

@@ -4,12 +4,11 @@ import { AddressFields } from '@/components/account/AddressFields';
 import { LoadingScreen } from '@/components/frame/LoadingScreen';
 import { Screen } from '@/components/frame/Screen';
 import { ActionButton } from '@/components/ui/Button';
-import { useShowDialog } from '@/contexts/ShowDialogContext';
 import type { Address } from '@/domain/account/address';
 import { useAddresses } from '@/hooks/account/useAddresses';
 import { useAddressForm } from '@/hooks/account/useAddressForm';
 import { useCloseScreen } from '@/hooks/navigation';
-import { useAction } from '@/hooks/useAction';
+import { useAction, useConfirmedAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { deleteAddress } from '@/services/addresses';
 
@@ -34,19 +33,16 @@ function AddressEditor({
   isOnlyAddress: boolean;
 }) {
   const { t } = useLocale();
-  const showDialog = useShowDialog();
   const { form, saveForm } = useAddressForm(address);
   const closeScreen = useCloseScreen(form.formState.isDirty);
   const save = useAction(() => saveForm(closeScreen));
-  const remove = useAction(async () => {
-    if (
-      !address ||
-      !(await showDialog({ title: t('address.deleteTitle'), confirmLabel: t('common.delete') }))
-    )
-      return;
-    await deleteAddress(address.id);
-    closeScreen();
-  });
+  const remove = useConfirmedAction(
+    { title: t('address.deleteTitle'), confirmLabel: t('common.delete') },
+    async () => {
+      if (address) await deleteAddress(address.id);
+      closeScreen();
+    },
+  );
 
   return (
     <Screen
