@@ -6,7 +6,7 @@ import { MAX_ORDER_LINES } from '@/domain/limits';
 import { matchShoppingList, splitShoppingList } from '@/domain/search';
 
 import type { Handler } from '../context';
-import { loadCatalogue } from './loadCatalogue';
+import { loadCatalogues } from './loadCatalogue';
 
 const MAX_MISSING_NAMES = 3;
 const MAX_MISSING_NAME_LENGTH = 60;
@@ -17,25 +17,23 @@ export const compareStores: Handler<'compareStores'> = async (context, { storeId
     'lines' in basket ? basket.lines.length : splitShoppingList(basket.listText).length;
   if (lineCount > MAX_ORDER_LINES) throw new AppError({ code: 'cart_full' });
 
-  const comparisons = await Promise.all(
-    storeIds.map(async (storeId) => {
-      const { items } = await loadCatalogue(context, storeId);
-      const search = getCatalogueSearch(items);
-      const { lines, missingNames, substitutions } =
-        'lines' in basket
-          ? buildMovedContents(basket.lines, items, search)
-          : buildCartContents(matchShoppingList(basket.listText, items, search));
-      return {
-        storeId,
-        matchedCount: lineCount - missingNames.length,
-        missingCount: missingNames.length,
-        missingNames: missingNames
-          .slice(0, MAX_MISSING_NAMES)
-          .map((name) => name.slice(0, MAX_MISSING_NAME_LENGTH)),
-        substitutionCount: substitutions.length,
-        total: calculateCartTotal(lines),
-      };
-    }),
-  );
+  const catalogues = await loadCatalogues(context, storeIds);
+  const comparisons = catalogues.map(({ storeId, items }) => {
+    const search = getCatalogueSearch(items);
+    const { lines, missingNames, substitutions } =
+      'lines' in basket
+        ? buildMovedContents(basket.lines, items, search)
+        : buildCartContents(matchShoppingList(basket.listText, items, search));
+    return {
+      storeId,
+      matchedCount: lineCount - missingNames.length,
+      missingCount: missingNames.length,
+      missingNames: missingNames
+        .slice(0, MAX_MISSING_NAMES)
+        .map((name) => name.slice(0, MAX_MISSING_NAME_LENGTH)),
+      substitutionCount: substitutions.length,
+      total: calculateCartTotal(lines),
+    };
+  });
   return comparisons.filter(({ matchedCount }) => matchedCount > 0);
 };

@@ -2,7 +2,7 @@ import { getCatalogueSearch } from '@/domain/catalogue/catalogueSearch';
 import type { Item } from '@/domain/catalogue/item';
 
 import type { Handler } from '../context';
-import { loadCatalogue } from './loadCatalogue';
+import { loadCatalogues } from './loadCatalogue';
 
 const MAX_ITEMS_PER_STORE = 3;
 // Keeps the reply for MAX_STORES_PER_SEARCH stores under 50 KB, whatever the names' length.
@@ -15,12 +15,10 @@ function limitResults(items: Item[]): Item[] {
 }
 
 export const searchItems: Handler<'searchItems'> = async (context, { storeIds, query }) => {
-  const results = await Promise.all(
-    storeIds.map(async (storeId) => {
-      const { items } = await loadCatalogue(context, storeId);
-      const matches = getCatalogueSearch(items)(query).filter((item) => item.inStock);
-      return { storeId, items: limitResults(matches) };
-    }),
-  );
+  const catalogues = await loadCatalogues(context, storeIds);
+  const results = catalogues.map(({ storeId, items }) => {
+    const matches = getCatalogueSearch(items)(query).filter((item) => item.inStock);
+    return { storeId, items: limitResults(matches) };
+  });
   return results.filter((result) => result.items.length > 0);
 };
