@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 
 import { getCategoryDisplayName } from '../goods';
 import type { Item } from './item';
@@ -9,13 +9,22 @@ interface ItemCategory {
   items: Item[];
 }
 
+function sortItemsByName(items: Item[]): Item[] {
+  // localeCompare crosses into Java on Android, which is too slow for thousands of items.
+  return items
+    .map((item) => ({ item, sortKey: item.name.toLowerCase() }))
+    .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey))
+    .map(({ item }) => item);
+}
+
 /** Groups `items` by category, largest first, with the items of each in alphabetical order. */
 export function groupItemsByCategory(items: Item[]): ItemCategory[] {
   const categoriesByKey = new Map<string, ItemCategory>();
-  // localeCompare crosses into Java on Android, which is too slow for thousands of items.
-  const sortableItems = items.map((item) => ({ item, sortKey: item.name.toLowerCase() }));
-  for (const { item } of sortBy(sortableItems, ['sortKey'])) {
-    const key = getCategoryDisplayName(item.category, 'en').toLowerCase();
+  const getCategoryKey = memoize((name: string) =>
+    getCategoryDisplayName(name, 'en').toLowerCase(),
+  );
+  for (const item of sortItemsByName(items)) {
+    const key = getCategoryKey(item.category);
     const category = categoriesByKey.get(key) ?? { name: item.category, items: [] };
     category.items.push(item);
     categoriesByKey.set(key, category);
