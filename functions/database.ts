@@ -71,10 +71,7 @@ type DataOfRefs<Refs> = {
     : never;
 };
 
-/**
- * Reads the data of `refs` in one request. With parallel requests, an abort of one fails the others
- * with an error that `runTransaction` does not retry.
- */
+/** Reads the data of `refs`, which may be in different collections, in one request. */
 export async function readDocuments<Refs extends DocumentReference[]>(
   transaction: Transaction,
   ...refs: Refs

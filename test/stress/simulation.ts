@@ -35,10 +35,15 @@ export function acknowledgeOrder(simulation, order) {
   if (order.revision > knownRevision) simulation.latestOrders.set(order.id, order);
 }
 
-/** Invokes a callable and counts its reply. A transaction that exhausts its retries is `aborted`. */
+/** The emulator reports a lock timeout as ABORTED on a commit, and as a closed transaction on a read. */
+function isLockTimeout(error) {
+  return error.code === GRPC_ABORTED || error.details === 'Transaction is invalid or closed.';
+}
+
+/** Invokes a callable and counts its reply. A call that fails on a lock timeout is `aborted`. */
 export async function sendCall(simulation, userId, name, data) {
   const result = await simulation.backend.invoke({ id: userId }, name, data).catch((error) => {
-    if (error.code === GRPC_ABORTED) return { ok: false, error: { code: 'aborted' } };
+    if (isLockTimeout(error)) return { ok: false, error: { code: 'aborted' } };
     simulation.violations.push(`${name} threw an internal error: ${error.message}`);
     return { ok: false, error: { code: 'internal' } };
   });
