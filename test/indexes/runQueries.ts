@@ -9,14 +9,15 @@ import { createAddressesQuery } from '@/services/addresses';
 import { createBlockedCustomersQuery } from '@/services/blockedCustomers';
 import { createCatalogueQuery } from '@/services/catalogue';
 import { createNearbyStoresQuery } from '@/services/nearbyStores';
-import { createOrderHistoryQuery } from '@/services/orders';
+import { createOrderHistoryQuery, createOrderQuery } from '@/services/orders';
 import {
   createCompletedOrdersQuery,
   createFailedDeliveriesQuery,
   createOpenOrdersQuery,
   createOrderTotalsQuery,
 } from '@/services/ownerOrders';
-import { createReviewsQuery, createStoreBySlugQuery } from '@/services/stores';
+import { createReviewsQuery, createStoreBySlugQuery, createStoreQuery } from '@/services/stores';
+import { createUserQuery } from '@/services/users';
 
 import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../emulators/settings';
 import { TEST_PORTS } from '../emulators/testPorts';
@@ -25,7 +26,7 @@ import { TEST_PORTS } from '../emulators/testPorts';
 const EMPTY_CATALOGUE = { items: [], cursor: 0, newestChange: { updatedAt: 0, receivedAt: 0 } };
 
 async function connectClient(backend, user) {
-  const app = initializeApp(FIREBASE_OPTIONS);
+  const app = initializeApp({ ...FIREBASE_OPTIONS, projectId: backend.projectId });
   connectFirestoreEmulator(getFirestore(), LOOPBACK_HOST, TEST_PORTS.firestore);
   connectAuthEmulator(getAuth(), `http://${LOOPBACK_HOST}:${TEST_PORTS.auth}`, {
     disableWarnings: true,
@@ -48,7 +49,11 @@ function runLiveQuery(liveQuery, cachedData = undefined) {
 
 async function runAppQueries(backend, user, store) {
   const app = await connectClient(backend, user);
+  const order = await backend.createOrder(user, store);
   const liveQueries = [
+    createUserQuery(user.id),
+    createStoreQuery(store.id),
+    createOrderQuery(order.id),
     createAddressesQuery(user.id),
     createBlockedCustomersQuery(store.id),
     createNearbyStoresQuery(store, 1),
