@@ -7,6 +7,11 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // React Native's own defaults, which Expo overrides. Inline requires load a module on first use
+  // instead of at launch, and Babel's import transform compiles to less bytecode than Expo's.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: false, inlineRequires: true },
+  });
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),
