@@ -5,7 +5,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 export function useAnnouncement(text: string) {
   useEffect(() => {
     // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
   return { 'aria-live': 'polite' } as const;
 }

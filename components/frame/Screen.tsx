@@ -105,6 +105,7 @@ export function Screen({
         ) : (
           <>
             <KeyboardAwareScrollView
+              tabIndex={0}
               bottomOffset={footerHeight + 2 * GUTTER}
               keyboardShouldPersistTaps="handled"
               style={FILL}

@@ -49,13 +49,10 @@ export function OwnerOrder({ order }: { order: Order }) {
   return (
     <Screen title={t('orders.code', { code: getOrderCode(order.id) })} footer={actions}>
       <Card isSoft testID="order-summary">
-        <Row
-          trailing={
-            <Text size="headline" weight="bold">
-              {formatRupees(order.total)}
-            </Text>
-          }
-        >
+        <Row>
+          <Text size="headline" weight="bold">
+            {formatRupees(order.total)}
+          </Text>
           <Text weight="semibold">{formatPartyName(t, order.customerName)}</Text>
           <Caption>{formatOrderAge(t, order, now)}</Caption>
         </Row>

@@ -9,7 +9,7 @@ import { formatLineSummary, formatOrderAge } from '@/translation/orderText';
 
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Columns, Row } from '../ui/Layout';
+import { Columns } from '../ui/Layout';
 import { Caption, Text } from '../ui/Text';
 import { AdvanceOrderButton } from './AdvanceOrderButton';
 import { OrderFlags } from './OrderFlags';
@@ -19,15 +19,12 @@ export function OwnerOrderCard({ order, now }: { order: Order; now: number }) {
   return (
     <Card testID="order-card" isSoft={order.deliveryFailure !== null}>
       <View>
-        <Row
-          trailing={
-            <Text size="title" weight="bold">
-              {formatShelfPrice(order.total)}
-            </Text>
-          }
-        >
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text weight="semibold">{formatPartyName(t, order.customerName)}</Text>
-        </Row>
+          <Text size="title" weight="bold">
+            {formatShelfPrice(order.total)}
+          </Text>
+        </View>
         <Caption>{formatLineSummary(t, order.lines, language)}</Caption>
         <Caption>{`${t('orders.code', { code: getOrderCode(order.id) })} · ${formatOrderAge(t, order, now)}`}</Caption>
       </View>

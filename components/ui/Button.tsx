@@ -1,6 +1,7 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { type ColorName, COLORS } from '@/constants/tokens';
+import { useTextLayout } from '@/hooks/useTextScale';
 import { useIsOnline } from '@/state/connection';
 
 import { Icon, type IconName } from './Icon';
@@ -50,6 +51,8 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const isOnline = useIsOnline();
+  const { isNarrow, isShort } = useTextLayout();
+  const hasRoomForIcon = !(isNarrow && isShort);
   const isUnavailable = isDisabled || (needsConnection && !isOnline);
   const isLink = variant === 'link';
   const { surface, color } = isUnavailable ? DISABLED : VARIANTS[variant];
@@ -66,7 +69,7 @@ export function Button({
       {isPending ? (
         <ActivityIndicator aria-hidden color={COLORS[color]} />
       ) : (
-        icon && <Icon name={icon} color={color} size={22} />
+        icon && hasRoomForIcon && <Icon name={icon} color={color} size={22} />
       )}
       <Text
         weight="semibold"

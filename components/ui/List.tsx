@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { GUTTER } from '@/constants/tokens';
 import { useLocale } from '@/hooks/useLocale';
@@ -17,6 +17,18 @@ const SEPARATORS = {
   line: () => <View className="h-px bg-hairline" />,
 };
 
+/** FlashList throws on a layout event that arrives after its row was removed, so this drops it. */
+function ListCell({ onLayout, ...props }: ViewProps) {
+  const layoutHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    layoutHandler.current = onLayout;
+    return () => {
+      layoutHandler.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => layoutHandler.current?.(event)} />;
+}
+
 interface ListProps<Entry> extends FlashListProps<Entry> {
   ref?: Ref<FlashListRef<Entry>>;
   separator: keyof typeof SEPARATORS;
@@ -32,6 +44,7 @@ export function List<Entry>({ separator, header, emptyState, footer, ...props }:
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={SEPARATORS[separator]}
       ListHeaderComponent={
         <View className={`gap-3 pt-gutter ${header ? 'pb-2' : ''}`}>{header}</View>

@@ -15,6 +15,7 @@ export function ProgressBar({
     <View className="gap-1.5">
       <Caption>{label}</Caption>
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}

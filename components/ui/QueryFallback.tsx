@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { QueryResult } from '@/hooks/useLiveQuery';
 import { useLocale } from '@/hooks/useLocale';
-import { useConnection } from '@/state/connection';
+import { useIsOnline } from '@/state/connection';
 import { describeError } from '@/translation/describeError';
 
 import { Button } from './Button';
@@ -34,11 +34,11 @@ export function QueryFallback({
   children,
 }: PropsWithChildren<{ query: QueryResult<unknown> }>) {
   const { t } = useLocale();
-  const hasNetwork = useConnection((connection) => connection.hasNetwork);
+  const isOnline = useIsOnline();
   if (query.data !== undefined) return children;
-  if (query.status === 'loading' && hasNetwork) return <Skeleton />;
+  if (query.status === 'loading' && isOnline) return <Skeleton />;
 
-  const hasFailed = query.status === 'failed' && hasNetwork;
+  const hasFailed = query.status === 'failed' && isOnline;
   return (
     <EmptyState
       illustration={hasFailed ? 'warning' : 'satellite-antenna'}

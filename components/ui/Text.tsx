@@ -27,6 +27,8 @@ export function Text({
   return (
     <NativeText
       allowFontScaling={false}
+      // Unlike View, the native Text ignores aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[{ ...font, lineHeight, color: COLORS[color], maxWidth: '100%' }, style]}
       {...props}
     />

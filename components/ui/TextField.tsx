@@ -8,6 +8,7 @@ import {
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { COLORS, type FontWeight } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocale } from '@/hooks/useLocale';
 import { useFontStyle } from '@/hooks/useTextScale';
 import { describeValidationIssue } from '@/translation/describeError';
@@ -35,10 +36,12 @@ export function BareInput({
 /** Shows a validation `issue`, in the format that domain/fields.ts describes. */
 export function FieldError({ issue }: { issue: string | undefined }) {
   const { t } = useLocale();
-  if (!issue) return null;
+  const message = issue ? describeValidationIssue(t, issue) : '';
+  const liveRegionProps = useAnnouncement(message);
+  if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" size="small" weight="semibold" color="danger">
-      {describeValidationIssue(t, issue)}
+    <Text role="alert" {...liveRegionProps} size="small" weight="semibold" color="danger">
+      {message}
     </Text>
   );
 }

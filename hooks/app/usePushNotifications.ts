@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
@@ -39,11 +39,12 @@ export function usePushNotifications(userId: string): void {
     [notifications, pushGateway, userId],
   );
 
-  useEffect(
-    () =>
-      notifications.onOpen(({ recipientId, recipientRole, orderId }) => {
-        if (recipientId === userId) router.push(getOrderHref(orderId, recipientRole));
-      }),
-    [notifications, userId],
-  );
+  // The start route's redirect would replace a screen pushed before it.
+  const isOnStartRoute = usePathname() === '/';
+  useEffect(() => {
+    if (isOnStartRoute) return undefined;
+    return notifications.onOpen(({ recipientId, recipientRole, orderId }) => {
+      if (recipientId === userId) router.push(getOrderHref(orderId, recipientRole));
+    });
+  }, [notifications, userId, isOnStartRoute]);
 }

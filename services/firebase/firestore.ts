@@ -59,14 +59,21 @@ export function commitWrites(addWrites: (transaction: Transaction) => unknown): 
 }
 
 // The SDK's own cache starts empty at launch, so a snapshot from it must not replace stored data.
-function createSnapshotObserver<Snapshot extends Pick<DocumentSnapshot, 'metadata'>, Data>(
+function createSnapshotObserver<Snapshot extends DocumentSnapshot | QuerySnapshot, Data>(
   observer: QueryObserver<Data>,
   parseSnapshot: (snapshot: Snapshot) => Data,
 ) {
+  let hasSynced = false;
   return {
     error: observer.onError,
     next(snapshot: Snapshot) {
-      if (snapshot.metadata.fromCache) return observer.onDisconnect();
+      if (snapshot.metadata.fromCache) {
+        // While online, a listener may also start with documents that another listener has cached.
+        const isEmpty = 'empty' in snapshot ? snapshot.empty : !snapshot.exists();
+        if (hasSynced || isEmpty) observer.onDisconnect();
+        return;
+      }
+      hasSynced = true;
       try {
         observer.onData(parseSnapshot(snapshot));
       } catch (error) {

@@ -114,6 +114,8 @@ for (const userName of USER_NAMES) {
               ...(await auditScreen(page, language, `${language}-${textSize}/offline/${name}`)),
             );
             await page.context().setOffline(false);
+            await expect(page.getByText(t('alerts.noInternet'))).toBeHidden();
+            expect(faults.filter((fault) => fault.startsWith('console'))).toEqual([]);
           });
         }
         expect(faults).toEqual([]);

@@ -14,6 +14,7 @@ import { formatShelfPrice } from '@/domain/money';
 import { type OrderTab, useOwnerOrders } from '@/hooks/orders/useOwnerOrders';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
+import { useTextLayout } from '@/hooks/useTextScale';
 
 function formatCash(paise: number | undefined): string {
   return paise === undefined ? '–' : formatShelfPrice(paise);
@@ -24,6 +25,14 @@ export default function StoreOrdersScreen() {
   const now = useNow();
   const [tab, setTab] = useState<OrderTab>('received');
   const { query, orders, pagination, counts, cashToday, cashToCollect } = useOwnerOrders(tab, now);
+  // On a short screen the cash goes below the orders, so that Accept needs no scrolling.
+  const { isShort } = useTextLayout();
+  const cashTiles = (
+    <Columns>
+      <SummaryTile label={t('owner.cashToday')} value={formatCash(cashToday)} />
+      <SummaryTile label={t('owner.toCollect')} value={formatCash(cashToCollect)} />
+    </Columns>
+  );
   return (
     <Screen isTab isList header={<OnlineHeader />}>
       <List
@@ -36,10 +45,7 @@ export default function StoreOrdersScreen() {
           <>
             <StoreOfflineBanner />
             <AlertsOffBanner />
-            <Columns>
-              <SummaryTile label={t('owner.cashToday')} value={formatCash(cashToday)} />
-              <SummaryTile label={t('owner.toCollect')} value={formatCash(cashToCollect)} />
-            </Columns>
+            {!isShort && cashTiles}
             <OrderTabs selectedTab={tab} counts={counts} onSelect={setTab} />
           </>
         }
@@ -51,7 +57,12 @@ export default function StoreOrdersScreen() {
             />
           </QueryFallback>
         }
-        footer={<LoadMoreButton pagination={pagination} />}
+        footer={
+          <>
+            <LoadMoreButton pagination={pagination} />
+            {isShort && cashTiles}
+          </>
+        }
       />
     </Screen>
   );
