@@ -112,6 +112,7 @@ service cloud.firestore {
           && isText(data.category, 0, 40)
           && isInteger(data.price, 1, 1000000)
           && isText(data.unit, 1, 30)
+          && data.isLoose is bool
           && data.inStock is bool
           && data.isDeleted is bool
           && data.updatedAt == request.time;
@@ -120,11 +121,11 @@ service cloud.firestore {
       allow read: if hasAccount();
       allow create: if ownsStore(request.resource.data.storeId)
         && itemId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}')
-        && request.resource.data.keys().hasOnly(['storeId', 'name', 'category', 'price', 'unit', 'photoId', 'inStock', 'isDeleted', 'updatedAt'])
+        && request.resource.data.keys().hasOnly(['storeId', 'name', 'category', 'price', 'unit', 'photoId', 'isLoose', 'inStock', 'isDeleted', 'updatedAt'])
         && request.resource.data.photoId == null
         && isValidItem(request.resource.data);
       allow update: if ownsStore(resource.data.storeId)
-        && changesOnly(['name', 'category', 'price', 'unit', 'inStock', 'isDeleted', 'updatedAt'])
+        && changesOnly(['name', 'category', 'price', 'unit', 'isLoose', 'inStock', 'isDeleted', 'updatedAt'])
         && isValidItem(request.resource.data);
     }
 

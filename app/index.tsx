@@ -13,11 +13,10 @@ export default function StartRoute() {
 
   if (!userId) return <Redirect href="/welcome" />;
   if (!userQuery.data) return <LoadingScreen isTab title={t('common.appName')} query={userQuery} />;
+  if (pendingStoreSlug && userQuery.data.roles.length > 0)
+    return <Redirect href={`/s/${encodeURIComponent(pendingStoreSlug)}`} />;
   if (!userQuery.data.roles.includes(activeRole)) {
     return <Redirect href={isOwner ? '/store-setup' : '/customer-setup'} />;
   }
-  if (isOwner) return <Redirect href="/store-orders" />;
-  return (
-    <Redirect href={pendingStoreSlug ? `/s/${encodeURIComponent(pendingStoreSlug)}` : '/stores'} />
-  );
+  return <Redirect href={isOwner ? '/store-orders' : '/stores'} />;
 }

@@ -26,7 +26,7 @@ export function getOrderHref(orderId: string, role: Role) {
 export function openOrder(
   order: Order,
   role: Role,
-  method: 'push' | 'replace' | 'navigate' = 'push',
+  method: 'navigate' | 'replace' = 'navigate',
 ): void {
   getQueryStore(createOrderQuery(order.id)).prime(order);
   router[method](getOrderHref(order.id, role));
@@ -34,11 +34,7 @@ export function openOrder(
 
 export function openStore(store: Store): void {
   getQueryStore(createStoreQuery(store.id)).prime(store);
-  router.push(`/store/${store.id}`);
-}
-
-export function openOtherStores(order: Order): void {
-  router.push({ pathname: '/other-stores', params: { storeId: order.storeId, orderId: order.id } });
+  router.navigate(`/store/${store.id}`);
 }
 
 /** Sends Android's back button to `onBack` while the screen is focused. */
@@ -55,26 +51,29 @@ export function useHardwareBack(onBack: (() => void) | undefined): void {
   );
 }
 
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useLocale();
+  const showDialog = useShowDialog();
+  return () =>
+    showDialog({
+      title: t('common.discardTitle'),
+      confirmLabel: t('common.discard'),
+      dismissLabel: t('common.keepEditing'),
+    });
+}
+
 /**
  * Asks before the screen is left while `hasUnsavedChanges`. Returns a function that closes the
  * screen without asking, unless the user has already left it.
  */
 export function useCloseScreen(hasUnsavedChanges = false): () => void {
-  const { t } = useLocale();
-  const showDialog = useShowDialog();
+  const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const container = useNavigationContainerRef();
   const isClosing = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave =
-      isClosing.current ||
-      (await showDialog({
-        title: t('common.discardTitle'),
-        confirmLabel: t('common.discard'),
-        dismissLabel: t('common.keepEditing'),
-      }));
-    if (canLeave) container.dispatch(data.action);
+    if (isClosing.current || (await confirmDiscard())) container.dispatch(data.action);
   });
 
   return () => {

@@ -14,7 +14,7 @@ export type ItemWrite =
   | {
       kind: 'update';
       id: string;
-      fields: Partial<ItemDetails & { inStock: boolean; isDeleted: true }>;
+      fields: Partial<ItemDetails & { isLoose: boolean; inStock: boolean; isDeleted: true }>;
     };
 
 export async function writeItems(
@@ -22,7 +22,7 @@ export async function writeItems(
   writes: ItemWrite[],
   onProgress?: (writtenCount: number) => void,
 ): Promise<void> {
-  const newItemFields = { storeId, photoId: null, inStock: true, isDeleted: false };
+  const newItemFields = { storeId, photoId: null, inStock: true, isLoose: false, isDeleted: false };
   let writtenCount = 0;
   for (const batch of chunk(writes, WRITES_PER_COMMIT)) {
     await commitWrites((transaction) => {

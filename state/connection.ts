@@ -6,6 +6,16 @@ export const useConnection = create(() => ({
   isServerReachable: true,
 }));
 
+function isOnline(connection: ReturnType<typeof useConnection.getState>): boolean {
+  return connection.hasNetwork && connection.isServerReachable;
+}
+
 export function useIsOnline(): boolean {
-  return useConnection((state) => state.hasNetwork && state.isServerReachable);
+  return useConnection(isOnline);
+}
+
+export function watchReconnection(onReconnect: () => void): () => void {
+  return useConnection.subscribe((current, previous) => {
+    if (isOnline(current) && !isOnline(previous)) onReconnect();
+  });
 }

@@ -25,7 +25,10 @@ export function formatRequestedLine(
   { name, unit, quantity }: RequestedLine,
   language: Language,
 ): string {
-  return `${getItemDisplayName(name, language)} · ${formatAmountWithCount(unit, quantity, language)}`;
+  return compact([
+    getItemDisplayName(name, language),
+    formatAmountWithCount(unit, quantity, language),
+  ]).join(' · ');
 }
 
 export function formatOrderLine(line: OrderLine, language: Language): string {

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Heading, Text } from '@/components/ui/Text';
 import type { Role } from '@/domain/account/user';
 import { useLocale } from '@/hooks/useLocale';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { setActiveRole } from '@/state/session';
 
 function startSignIn(role: Role) {

@@ -10,8 +10,8 @@ import { useSessionState, useUserId } from '@/state/session';
 export default function StoreLinkScreen() {
   const { slug } = useLocalSearchParams<{ slug: string }>();
   const isSignedIn = useUserId() !== null;
-  const isCustomer = useUserQuery().data?.roles.includes('customer');
-  const needsSetup = !isSignedIn || isCustomer === false;
+  const user = useUserQuery().data;
+  const needsSetup = !isSignedIn || user?.roles.length === 0;
   const storeQuery = useLiveQuery(needsSetup ? null : createStoreBySlugQuery(slug));
 
   useEffect(() => {

@@ -5,7 +5,7 @@ import { COLORS, RADII } from '@/constants/tokens';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { normalizeText } from '@/domain/text';
 import { useLocale } from '@/hooks/useLocale';
-import { useFontStyle } from '@/hooks/useTextScale';
+import { useFontStyle } from '@/hooks/useTextLayout';
 
 export function CodeInput({
   inputRef,

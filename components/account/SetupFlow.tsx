@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { type Href, Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useUser } from '@/contexts/UserContext';
@@ -19,6 +19,9 @@ const STEPS = ['details', 'location', 'address'] as const;
 
 interface SetupFlowProps {
   role: Role;
+  /** Where to go once the role is granted. */
+  nextHref?: Href;
+  hasTypedText: boolean;
   detailFields: ReactNode;
   validateDetails: () => Promise<boolean>;
   onLocated: (pin: Coordinates) => void;
@@ -29,6 +32,8 @@ interface SetupFlowProps {
 /** The three steps of either role's setup: details, the location prompt, and the address. */
 export function SetupFlow({
   role,
+  nextHref = '/',
+  hasTypedText,
   detailFields,
   validateDetails,
   onLocated,
@@ -36,7 +41,7 @@ export function SetupFlow({
   submitButton,
 }: SetupFlowProps) {
   const { t } = useLocale();
-  const cancelSetup = useCancelSetup();
+  const cancelSetup = useCancelSetup(hasTypedText);
   const [step, setStep] = useState<(typeof STEPS)[number]>('details');
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
   const locate = useAction(
@@ -46,7 +51,7 @@ export function SetupFlow({
         .finally(() => setStep('address')),
     'inline',
   );
-  if (useUser().roles.includes(role)) return <Redirect href="/" />;
+  if (useUser().roles.includes(role)) return <Redirect href={nextHref} />;
 
   async function submitDetails() {
     if (await validateDetails()) setStep('location');

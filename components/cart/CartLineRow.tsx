@@ -19,6 +19,9 @@ import { Columns, Row } from '../ui/Layout';
 import { Pill } from '../ui/Pill';
 import { CartQuantity } from './CartQuantity';
 
+// Below this, the minus button removes a line quickly enough.
+const MIN_QUANTITY_FOR_REMOVE_LINK = 5;
+
 interface ConflictProps {
   line: CartLine;
   conflict: LineConflict;
@@ -98,6 +101,15 @@ export function CartLineRow({
       >
         <ItemLabel item={line} quantity={line.quantity} />
       </Row>
+      {!conflict && line.quantity >= MIN_QUANTITY_FOR_REMOVE_LINK && (
+        <Button
+          variant="link"
+          className="-my-2 self-end"
+          label={t('common.remove')}
+          spokenLabel={t('cart.removeItem', { name: getItemDisplayName(line.name, language) })}
+          onPress={() => changeCartQuantity(line, -line.quantity)}
+        />
+      )}
       {substituteFor && (
         <Pill
           tone="notice"

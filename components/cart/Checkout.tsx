@@ -1,12 +1,12 @@
+import { sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { calculateCartTotal, type CartStore } from '@/domain/cart/cart';
+import { calculateCartTotal, type CartLine, type CartStore } from '@/domain/cart/cart';
 import { formatRupees } from '@/domain/money';
 import { useCheckout } from '@/hooks/cart/useCheckout';
 import { useLocale } from '@/hooks/useLocale';
-import { useTextLayout } from '@/hooks/useTextScale';
-import { describeErrorDetails } from '@/translation/describeError';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { formatItemNames } from '@/translation/formatters';
 
 import { Screen } from '../frame/Screen';
@@ -27,15 +27,22 @@ export function Checkout({ cartStore }: { cartStore: CartStore }) {
   const total = calculateCartTotal(cart.lines);
   const storeName = store?.name ?? cartStore.name;
   const hasUnavailableLines =
-    Boolean(storeError) || conflicts.some(({ kind }) => kind !== 'changed');
+    Boolean(storeError) ||
+    cart.missingNames.length > 0 ||
+    conflicts.some(({ kind }) => kind !== 'changed');
+  const findConflict = (line: CartLine) => conflicts.find(({ itemId }) => itemId === line.itemId);
   const confirmOrder = (
-    <ConfirmOrder
-      storeName={storeName}
-      total={total}
-      canSubmit={checkout.canSubmit}
-      isSubmitting={checkout.isSubmitting}
-      onSubmit={checkout.submit}
-    />
+    <>
+      <ErrorBanner message={checkout.blockingReason} />
+      <ConfirmOrder
+        addressLabel={checkout.deliveryAddress?.label}
+        storeName={storeName}
+        total={total}
+        canSubmit={checkout.canSubmit}
+        isSubmitting={checkout.isSubmitting}
+        onSubmit={checkout.submit}
+      />
+    </>
   );
 
   return (
@@ -48,7 +55,7 @@ export function Checkout({ cartStore }: { cartStore: CartStore }) {
           message={t('cart.pendingMessage')}
         />
       )}
-      {storeError && <ErrorBanner message={describeErrorDetails(t, storeError)} />}
+
       {cart.missingNames.length > 0 && (
         <Banner
           tone="notice"
@@ -80,14 +87,14 @@ export function Checkout({ cartStore }: { cartStore: CartStore }) {
       >
         <Heading className="py-2">{storeName}</Heading>
       </Row>
-      {cart.lines.map((line) => (
+      {sortBy(cart.lines, [(line) => !findConflict(line)]).map((line) => (
         <CartLineRow
           key={line.itemId}
           store={cartStore}
           storeType={store?.type ?? 'general'}
           line={line}
           item={checkout.itemsById.get(line.itemId)}
-          conflict={conflicts.find(({ itemId }) => itemId === line.itemId)}
+          conflict={findConflict(line)}
           substituteFor={cart.substitutions.find(({ itemId }) => itemId === line.itemId)?.requested}
           onResolve={checkout.resolveConflict}
         />

@@ -5,10 +5,12 @@ import { formatRupees } from '@/domain/money';
 import { useLocale } from '@/hooks/useLocale';
 
 import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 import { SwipeToConfirm } from './SwipeToConfirm';
 
 interface ConfirmOrderProps {
   storeName: string;
+  addressLabel: string | undefined;
   total: number;
   canSubmit: boolean;
   isSubmitting: boolean;
@@ -18,6 +20,7 @@ interface ConfirmOrderProps {
 /** The swipe, and a tap-then-confirm alternative for people who cannot drag. */
 export function ConfirmOrder({
   storeName,
+  addressLabel,
   total,
   canSubmit,
   isSubmitting,
@@ -37,6 +40,13 @@ export function ConfirmOrder({
 
   return (
     <View className="-mb-3">
+      {addressLabel !== undefined && (
+        <Text
+          size="small"
+          weight="semibold"
+          className="mb-1.5 text-center"
+        >{`${formatRupees(total)} · ${addressLabel}`}</Text>
+      )}
       <SwipeToConfirm isDisabled={!canSubmit} isPending={isSubmitting} onConfirm={onSubmit} />
       <Button
         variant="link"

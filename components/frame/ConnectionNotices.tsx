@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocale } from '@/hooks/useLocale';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { reconnectToServer } from '@/services/device/network';
 import { useConnection } from '@/state/connection';
 import { useStorageFault } from '@/state/persistedState';

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/tokens';
 import { goBack, useHardwareBack } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 
 import { NewOrderAlert } from '../orders/NewOrderAlert';
 import { IconButton } from '../ui/IconButton';

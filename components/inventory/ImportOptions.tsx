@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import { formatAmount } from '@/domain/catalogue/units';
 import type { PriceList, PriceListOptions } from '@/domain/priceList';
+import { FALLBACK_UNITS, type FallbackUnit } from '@/domain/priceList/fallbackUnits';
 import { useLocale } from '@/hooks/useLocale';
 
 import { Button } from '../ui/Button';
@@ -11,6 +13,18 @@ import { Caption } from '../ui/Text';
 
 const COLUMN_FIELDS = ['name', 'price', 'unit', 'category'] as const;
 const PRICE_UNITS = ['rupees', 'paise'] as const;
+
+export function FallbackUnitChips(props: {
+  value: FallbackUnit | undefined;
+  onChange: (unit: FallbackUnit) => void;
+}) {
+  const { t, language } = useLocale();
+  const options = FALLBACK_UNITS.map((unit) => ({
+    value: unit,
+    label: unit === 'usual' ? t('priceList.usualUnit') : formatAmount(unit, 1, language),
+  }));
+  return <Chips label={t('priceList.missingUnit')} options={options} {...props} />;
+}
 
 interface ImportOptionsProps {
   priceList: PriceList;
@@ -28,7 +42,7 @@ export function ImportOptions({ priceList, onChange }: ImportOptionsProps) {
   const columnOptions = [
     ...availableColumns.map(({ header, sample }, index) => ({
       value: index,
-      label: header || sample || t('priceList.column', { number: index + 1 }),
+      label: header || `${t('priceList.column', { number: index + 1 })}: ${sample}`,
     })),
     { value: null, label: t('priceList.noColumn') },
   ];

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ItemDetails } from '@/domain/catalogue/item';
@@ -49,12 +49,14 @@ function PreviewRowView({ row }: { row: PreviewRow }) {
 interface ImportPreviewListProps {
   preview: ImportPreview;
   isBusy: boolean;
+  unitQuestion: ReactNode;
   onChangeOptions: (options: PriceListOptions) => void;
 }
 
 export function ImportPreviewList({
   preview: { priceList, plan },
   isBusy,
+  unitQuestion,
   onChangeOptions,
 }: ImportPreviewListProps) {
   const { t } = useLocale();
@@ -90,6 +92,7 @@ export function ImportPreviewList({
             />
           )}
           <ImportOptions priceList={priceList} onChange={isBusy ? noop : onChangeOptions} />
+          {unitQuestion}
           {isBusy && <Pill tone="notice" label={t('common.loading')} />}
           {!priceList.problem && (
             <Chips

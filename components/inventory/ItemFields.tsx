@@ -3,8 +3,14 @@ import { useMemo } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import type { Item } from '@/domain/catalogue/item';
+import {
+  getLoosePricing,
+  getPricePerKg,
+  KILOGRAM_UNIT,
+  parseGrams,
+} from '@/domain/catalogue/looseGoods';
 import { suggestStarterItems } from '@/domain/catalogue/starterItems';
-import { formatAmount, getLoosePricing, getPricePerKg } from '@/domain/catalogue/units';
+import { formatAmount } from '@/domain/catalogue/units';
 import { getCategoryDisplayName } from '@/domain/goods';
 import { formatPriceInput, formatShelfPrice, parseRupees } from '@/domain/money';
 import type { ItemForm } from '@/hooks/catalogue/useItemForm';
@@ -68,10 +74,11 @@ function PricingFields({ form: { control, setValue } }: { form: ItemForm }) {
   }
 
   function startSellingLoose() {
-    const convertedPrice = price && getPricePerKg(price, unit);
-    if (convertedPrice) setValue('price', formatPriceInput(convertedPrice), AS_USER_INPUT);
+    const grams = parseGrams(unit);
+    if (price && grams)
+      setValue('price', formatPriceInput(getPricePerKg(price, grams)), AS_USER_INPUT);
     // The price is now per kilogram, also if the owner turns loose selling off again.
-    setValue('unit', formatUnit('1 kg'), AS_USER_INPUT);
+    setValue('unit', formatUnit(KILOGRAM_UNIT), AS_USER_INPUT);
     setLooseStep(INITIAL_LOOSE_STEP_GRAMS);
   }
 

@@ -8,7 +8,7 @@ import { getItemDisplayName } from '@/domain/goods';
 import { formatPriceInput, formatShelfPrice } from '@/domain/money';
 import type { StoreType } from '@/domain/stores/store';
 import { useLocale } from '@/hooks/useLocale';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 
 import { Checkmark } from '../ui/Checkmark';
 import { Row } from '../ui/Layout';

@@ -4,12 +4,11 @@ import { router } from 'expo-router';
 import { toRequestedLine } from '@/domain/cart/cart';
 import { formatRupees } from '@/domain/money';
 import { canReviewOrder, getOrderCode, isOrderOpen, type Order } from '@/domain/orders/order';
-import { useReorder } from '@/hooks/cart/useReorder';
-import { openOtherStores } from '@/hooks/navigation';
+import { useReorder, useReorderElsewhere } from '@/hooks/cart/useReorder';
 import { useCancelOrder } from '@/hooks/orders/useCancelOrder';
 import { useContactActions } from '@/hooks/useContactActions';
 import { useLocale } from '@/hooks/useLocale';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { formatPartyName } from '@/translation/formatters';
 import { formatOrderLine } from '@/translation/orderText';
 
@@ -61,6 +60,7 @@ export function CustomerOrder({ order }: { order: Order }) {
   const { callPhone } = useContactActions();
   const cancel = useCancelOrder(order.id);
   const reorder = useReorder(order);
+  const reorderElsewhere = useReorderElsewhere(order);
   const isOpen = isOrderOpen(order);
 
   const [mainAction, ...otherActions] = compact([
@@ -68,7 +68,7 @@ export function CustomerOrder({ order }: { order: Order }) {
       ({
         icon: 'shopping-bag',
         label: t('move.title'),
-        onPress: () => openOtherStores(order),
+        onPress: reorderElsewhere.run,
       } as const),
     canReviewOrder(order) &&
       ({

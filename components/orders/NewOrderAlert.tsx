@@ -4,7 +4,7 @@ import { formatShelfPrice } from '@/domain/money';
 import { openOrder } from '@/hooks/navigation';
 import { useRingingOrders } from '@/hooks/orders/useRingingOrders';
 import { useLocale } from '@/hooks/useLocale';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -26,7 +26,7 @@ export function NewOrderAlert() {
     >
       <Pressable
         role="button"
-        onPress={() => openOrder(order, 'owner', 'navigate')}
+        onPress={() => openOrder(order, 'owner')}
         className="min-h-12 flex-1 flex-row items-center gap-2 active:opacity-70"
       >
         <Icon name="bell" color="brand" />

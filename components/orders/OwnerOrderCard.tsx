@@ -14,7 +14,15 @@ import { Caption, Text } from '../ui/Text';
 import { AdvanceOrderButton } from './AdvanceOrderButton';
 import { OrderFlags } from './OrderFlags';
 
-export function OwnerOrderCard({ order, now }: { order: Order; now: number }) {
+export function OwnerOrderCard({
+  order,
+  listIndex,
+  now,
+}: {
+  order: Order;
+  listIndex: number;
+  now: number;
+}) {
   const { t, language } = useLocale();
   return (
     <Card testID="order-card" isSoft={order.deliveryFailure !== null}>
@@ -35,7 +43,7 @@ export function OwnerOrderCard({ order, now }: { order: Order; now: number }) {
           label={t('common.view')}
           onPress={() => openOrder(order, 'owner')}
         />
-        {order.closedAt === null && <AdvanceOrderButton isOnCard order={order} />}
+        {order.closedAt === null && <AdvanceOrderButton listIndex={listIndex} order={order} />}
       </Columns>
     </Card>
   );

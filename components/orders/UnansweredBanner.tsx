@@ -3,7 +3,7 @@ import {
   type Order,
   UNANSWERED_ORDER_THRESHOLD_MS,
 } from '@/domain/orders/order';
-import { openOtherStores } from '@/hooks/navigation';
+import { useReorderElsewhere } from '@/hooks/cart/useReorder';
 import { useCancelOrder } from '@/hooks/orders/useCancelOrder';
 import { useContactActions } from '@/hooks/useContactActions';
 import { useLocale } from '@/hooks/useLocale';
@@ -15,7 +15,7 @@ import { ActionButton, Button } from '../ui/Button';
 export function UnansweredBanner({ order }: { order: Order }) {
   const { t } = useLocale();
   const { callPhone } = useContactActions();
-  const cancelAndMove = useCancelOrder(order.id, () => openOtherStores(order));
+  const cancelAndMove = useCancelOrder(order.id, useReorderElsewhere(order).run);
   if (!hasWaitedLongerThan(order, UNANSWERED_ORDER_THRESHOLD_MS, useNow())) return null;
   return (
     <Banner

@@ -9,7 +9,7 @@ import type { Store } from '@/domain/stores/store';
 import { useOwnStore, useUpdateOwnStore } from '@/hooks/stores/useOwnStore';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useIsOnline } from '@/state/connection';
 import { formatDateTime } from '@/translation/dates';
 

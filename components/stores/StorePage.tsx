@@ -1,12 +1,15 @@
+import { useCallback } from 'react';
+
 import { findDeliveryError } from '@/domain/orders/delivery';
 import type { Store } from '@/domain/stores/store';
 import { useAddresses } from '@/hooks/account/useAddresses';
 import { useCatalogue } from '@/hooks/catalogue/useCatalogue';
-import { useStoreRows } from '@/hooks/catalogue/useStoreRows';
+import { type StoreRow, useStoreRows } from '@/hooks/catalogue/useStoreRows';
+import { useDrawDistance } from '@/hooks/useDrawDistance';
 import type { QueryResult } from '@/hooks/useLiveQuery';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { describeErrorDetails } from '@/translation/describeError';
 import { formatCategory } from '@/translation/formatters';
 
@@ -40,6 +43,19 @@ function StoreCatalogue({ store }: { store: Store }) {
     label: formatCategory(t, name, language),
     count: items.length,
   }));
+  const drawDistanceProps = useDrawDistance();
+  // A stable function keeps a keystroke from rendering the rows that did not change.
+  const renderRow = useCallback(
+    ({ item: row }: { item: StoreRow }) =>
+      row.kind === 'item' ? (
+        <StoreItemRow store={store} item={row.item} />
+      ) : (
+        <Heading color="secondary" className="pb-1 pt-3">
+          {row.title}
+        </Heading>
+      ),
+    [store],
+  );
 
   return (
     <Screen isList title={store.name} header={isSummaryFixed && <StoreSummary store={store} />}>
@@ -48,15 +64,8 @@ function StoreCatalogue({ store }: { store: Store }) {
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
-        renderItem={({ item: row }) =>
-          row.kind === 'item' ? (
-            <StoreItemRow store={store} item={row.item} />
-          ) : (
-            <Heading color="secondary" className="pb-1 pt-3">
-              {row.title}
-            </Heading>
-          )
-        }
+        renderItem={renderRow}
+        {...drawDistanceProps}
         header={
           <>
             {!isSummaryFixed && <StoreSummary store={store} />}

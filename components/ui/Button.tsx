@@ -1,7 +1,7 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { type ColorName, COLORS } from '@/constants/tokens';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useIsOnline } from '@/state/connection';
 
 import { Icon, type IconName } from './Icon';
@@ -23,7 +23,7 @@ const SIZES = {
   compact: 'min-h-12 min-w-12 rounded-sheet px-4 py-1',
 };
 
-export interface ButtonProps {
+interface ButtonProps {
   /** Shown, and spoken unless `spokenLabel` adds context. */
   label: string;
   spokenLabel?: string;

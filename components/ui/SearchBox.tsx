@@ -3,7 +3,7 @@ import { type TextInput, View } from 'react-native';
 
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { useLocale } from '@/hooks/useLocale';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 
 import { IconButton } from './IconButton';
 import { BareInput } from './TextField';

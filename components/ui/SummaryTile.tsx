@@ -1,8 +1,14 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import type { FontSize } from '@/constants/tokens';
 
 import { Caption, Text } from './Text';
+
+/** Two tiles side by side, which stack when a value needs the room. */
+export function SummaryTilePair({ children }: PropsWithChildren) {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+}
 
 export function SummaryTile({
   label,
@@ -18,7 +24,7 @@ export function SummaryTile({
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className="grow justify-between rounded-card border border-hairline bg-soft p-3.5"
+      className="min-w-[45%] max-w-full grow justify-between rounded-card border border-hairline bg-soft p-3.5"
     >
       <Caption>{label}</Caption>
       <Text size={size} weight="bold">

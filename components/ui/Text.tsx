@@ -7,7 +7,7 @@ import {
   type FontWeight,
   LINE_HEIGHT_RATIO,
 } from '@/constants/tokens';
-import { useFontStyle } from '@/hooks/useTextScale';
+import { useFontStyle } from '@/hooks/useTextLayout';
 
 interface TextProps extends NativeTextProps {
   size?: FontSize;

@@ -10,7 +10,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { COLORS, type FontWeight } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocale } from '@/hooks/useLocale';
-import { useFontStyle } from '@/hooks/useTextScale';
+import { useFontStyle } from '@/hooks/useTextLayout';
 import { describeValidationIssue } from '@/translation/describeError';
 
 import { Text } from './Text';

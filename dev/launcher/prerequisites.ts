@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 
 import execa from 'execa';
 
-import { LOOPBACK_HOST } from '@/test/emulators/settings';
+import { LOOPBACK_HOST } from '../../test/emulators/settings';
 
 export function exitWithMessage(message: string): never {
   console.error(message);

@@ -35,7 +35,8 @@ export const cartSchema = z.object({
   pendingRequestId: z.nullable(z.string()),
 });
 export type Cart = z.infer<typeof cartSchema>;
-export type CartContents = Pick<Cart, 'lines' | 'missingNames' | 'substitutions'>;
+export type CartContents = Pick<Cart, 'lines' | 'missingNames' | 'substitutions'> &
+  Partial<Pick<Cart, 'note' | 'missingItemPolicy'>>;
 
 export const EMPTY_CART: Cart = {
   store: null,

@@ -2,8 +2,9 @@ import * as z from 'zod/mini';
 
 import { createTextSchema, priceInputSchema } from '../fields';
 import { MAX_TEXT_LENGTH } from '../limits';
-import type { ItemDetails } from './item';
-import { getLoosePricing } from './units';
+import { formatPriceInput } from '../money';
+import type { Item } from './item';
+import { getLoosePricing, getLooseStepGrams, toQuotedItem } from './looseGoods';
 
 export const itemFormSchema = z.object({
   name: createTextSchema(1, MAX_TEXT_LENGTH.itemName),
@@ -14,13 +15,22 @@ export const itemFormSchema = z.object({
   looseStepGrams: z.nullable(z.number()),
 });
 
-export function toItemDetails({
-  looseStepGrams,
-  ...details
-}: z.output<typeof itemFormSchema>): ItemDetails {
-  return looseStepGrams
-    ? { ...details, ...getLoosePricing(details.price, looseStepGrams) }
-    : details;
+export function toItemDetails({ looseStepGrams, ...details }: z.output<typeof itemFormSchema>) {
+  const loosePricing =
+    looseStepGrams === null ? null : getLoosePricing(details.price, looseStepGrams);
+  return { ...details, ...loosePricing, isLoose: loosePricing !== null };
+}
+
+export function toItemFormValues(item: Item | undefined): z.input<typeof itemFormSchema> {
+  if (!item) return { name: '', category: '', price: '', unit: '', looseStepGrams: null };
+  const { name, category, price, unit } = toQuotedItem(item);
+  return {
+    name,
+    category,
+    price: formatPriceInput(price),
+    unit,
+    looseStepGrams: getLooseStepGrams(item),
+  };
 }
 
 /** Typed prices by the id of an item or a starter good. */

@@ -9,6 +9,8 @@ export const itemSchema = z.object({
   unit: z.string(),
   photoId: z.nullable(z.string()),
   inStock: z.boolean(),
+  /** Weighed to order: `unit` is the smallest amount sold, and the owner prices it per kilogram. */
+  isLoose: z.boolean(),
 });
 export type Item = z.infer<typeof itemSchema>;
 

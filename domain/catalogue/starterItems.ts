@@ -2,8 +2,8 @@ import { memoize } from 'es-toolkit';
 
 import { getItemDisplayName, GOODS_CATEGORIES, STARTER_GOODS, type StarterGood } from '../goods';
 import type { Language } from '../language';
-import { createItemSearch } from '../search';
 import type { StoreType } from '../stores/store';
+import { getCatalogueSearch } from './catalogueSearch';
 import type { Item } from './item';
 import { formatAmount } from './units';
 
@@ -19,15 +19,16 @@ function createStarterItem(good: StarterGood, language: Language): Item {
     price: 0,
     photoId: null,
     inStock: true,
+    isLoose: false,
   };
 }
 
-const getStarterSearch = memoize((language: Language) =>
-  createItemSearch(STARTER_GOODS.map((good) => createStarterItem(good, language))),
+export const getStarterItems = memoize((language: Language) =>
+  STARTER_GOODS.map((good) => createStarterItem(good, language)),
 );
 
 export function suggestStarterItems(text: string, language: Language): Item[] {
-  return getStarterSearch(language)(text).slice(0, MAX_SUGGESTIONS);
+  return getCatalogueSearch(getStarterItems(language))(text).slice(0, MAX_SUGGESTIONS);
 }
 
 /** Returns the starter goods for `storeType` that `catalogue` does not have. */

@@ -24,15 +24,34 @@ export const itemRowSchema = z.tuple([
   z.string(),
   z.nullable(z.string()),
   z.boolean(),
+  z.boolean(),
 ]);
 export type ItemRow = z.infer<typeof itemRowSchema>;
 
 export function encodeItemRow(item: Item): ItemRow {
-  return [item.id, item.name, item.category, item.price, item.unit, item.photoId, item.inStock];
+  return [
+    item.id,
+    item.name,
+    item.category,
+    item.price,
+    item.unit,
+    item.photoId,
+    item.inStock,
+    item.isLoose,
+  ];
 }
 
-export function decodeItemRow([id, name, category, price, unit, photoId, inStock]: ItemRow): Item {
-  return { id, name, category, price, unit, photoId, inStock };
+export function decodeItemRow([
+  id,
+  name,
+  category,
+  price,
+  unit,
+  photoId,
+  inStock,
+  isLoose,
+]: ItemRow): Item {
+  return { id, name, category, price, unit, photoId, inStock, isLoose };
 }
 
 /** Returns `items` with `changes` applied. Unchanged items, and an unchanged array, keep their identity. */

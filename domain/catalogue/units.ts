@@ -116,18 +116,3 @@ export function formatAmountWithCount(
   const isCountEvident = quantity === 1 || (parseMeasure(unitText)?.amount ?? 1) === 1;
   return isCountEvident ? total : `${total} (${quantity} × ${formatAmount(unitText, 1, language)})`;
 }
-
-/** Returns the unit and price of loose goods that cost `pricePerKg` and sell by `stepGrams`. */
-export function getLoosePricing(pricePerKg: number, stepGrams: number) {
-  return {
-    unit: formatMeasure({ amount: stepGrams, unit: GRAM }, 'en'),
-    price: Math.max(1, Math.round((pricePerKg * stepGrams) / KILOGRAM.factor)),
-  };
-}
-
-/** Returns what a kilogram costs when `unitText` costs `price`, or null if it is not a weight. */
-export function getPricePerKg(price: number, unitText: string): number | null {
-  const measure = parseMeasure(unitText);
-  if (measure?.unit.dimension !== KILOGRAM.dimension) return null;
-  return Math.round((price * KILOGRAM.factor) / getBaseAmount(measure));
-}

@@ -1,7 +1,7 @@
 import type { Language } from '../language';
 import type { IllustrationName } from './illustrationNames';
 
-export interface GoodsCategory {
+interface GoodsCategory {
   names: Record<Language, string>;
   /** Shown for goods without their own illustration, so it must not depict a different good. */
   illustration: IllustrationName;

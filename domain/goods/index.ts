@@ -1,9 +1,5 @@
-export { type CategoryId, GOODS_CATEGORIES } from './categories';
+export { GOODS_CATEGORIES } from './categories';
 export { getCategoryDisplayName, getItemDisplayName } from './displayNames';
-export {
-  ILLUSTRATION_NAMES,
-  type IllustrationName,
-  STORE_TYPE_ILLUSTRATIONS,
-} from './illustrationNames';
+export { ILLUSTRATION_NAMES, STORE_TYPE_ILLUSTRATIONS } from './illustrationNames';
 export { getItemIllustration } from './itemIllustration';
 export { STARTER_GOODS, type StarterGood } from './starterGoods';

@@ -15,7 +15,6 @@ export const ORDER_STATUSES = [
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 export const MISSING_ITEM_POLICIES = ['send_rest', 'call_me'] as const;
-export type MissingItemPolicy = (typeof MISSING_ITEM_POLICIES)[number];
 
 // A reason is either one of these codes, which each reader sees translated, or the owner's own text.
 export const REJECT_REASONS = [
@@ -42,6 +41,8 @@ export type ReasonCode = (typeof REASON_CODES)[number];
 export const UNANSWERED_ORDER_THRESHOLD_MS = 10 * MINUTE_MS;
 /** After this long unanswered, the owner is advised to call before accepting. */
 export const STALE_ORDER_THRESHOLD_MS = 2 * HOUR_MS;
+// An owner may never mark a delivered order as such.
+const MAX_HOME_ORDER_AGE_MS = 48 * HOUR_MS;
 
 const orderLineSchema = z.object({
   itemId: z.string(),
@@ -125,7 +126,8 @@ export function selectHomeOrders(orders: Order[], now: number) {
   return {
     activeOrders: orders.filter(
       (order, index) =>
-        isOrderOpen(order) || (index === 0 && now - getFailureTime(order) < HOUR_MS),
+        (isOrderOpen(order) && now - order.createdAt < MAX_HOME_ORDER_AGE_MS) ||
+        (index === 0 && now - getFailureTime(order) < HOUR_MS),
     ),
     lastDeliveredOrder: orders.find(
       (order) => order.status === 'delivered' && order.ownerId !== DELETED_USER_ID,

@@ -1,5 +1,6 @@
 import type { Item, ItemDetails } from '../catalogue/item';
 import { getItemKey } from '../catalogue/itemKey';
+import { fromQuotedPrice, toQuotedItem } from '../catalogue/looseGoods';
 import type { PriceList } from './priceList';
 
 export interface ImportPlan {
@@ -32,11 +33,12 @@ function addRowToPlan(plan: ImportPlan, row: ItemDetails, item: Item | undefined
     return;
   }
   const category = row.category || item.category;
-  if (row.price === item.price && category === item.category) {
+  const price = getItemKey(row) === getItemKey(item) ? row.price : fromQuotedPrice(item, row.price);
+  if (price === item.price && category === item.category) {
     plan.unchangedCount += 1;
     return;
   }
-  const details = { name: item.name, price: row.price, unit: item.unit, category };
+  const details = { name: item.name, price, unit: item.unit, category };
   plan.changed.push({ item, details });
 }
 
@@ -50,12 +52,22 @@ export function planImport(
     priceList.items.filter((_, index) => !indexesWithoutUnit.has(index)).map(getItemKey),
   );
   const itemsByKey = new Map(existingItems.map((item) => [getItemKey(item), item]));
+  // A row per kilogram prices a loose item, unless another row prices the item's own unit.
+  const looseItemsByQuotedKey = new Map(
+    existingItems
+      .filter((item) => item.isLoose && !keysWithUnit.has(getItemKey(item)))
+      .map((item) => [getItemKey(toQuotedItem(item)), item]),
+  );
   const itemsByName = groupItemsByName(existingItems);
   const plan: ImportPlan = { added: [], changed: [], unchangedCount: 0, ambiguous: [] };
 
   priceList.items.forEach((row, index) => {
     if (!indexesWithoutUnit.has(index)) {
-      addRowToPlan(plan, row, itemsByKey.get(getItemKey(row)));
+      addRowToPlan(
+        plan,
+        row,
+        itemsByKey.get(getItemKey(row)) ?? looseItemsByQuotedKey.get(getItemKey(row)),
+      );
       return;
     }
     const candidates = itemsByName.get(getNameKey(row)) ?? [];

@@ -21,7 +21,7 @@ interface CartLine {
   quantity: number;
 }
 
-export interface CartMatch<T> {
+interface CartMatch<T> {
   item: T | null;
   /** A count of `item.unit`, or 0 if `item` is null. */
   quantity: number;

@@ -38,7 +38,7 @@ export function filterRequestedItems<T extends MatchableItem>(
   return sameGoodItems.length > 0 ? sameGoodItems : satisfyingItems;
 }
 
-/** Orders `matches` by an exact amount, then the plainest name, then the fewest packs. */
+/** Orders `matches` by an exact amount, the plainest name, the fewest packs, then the smallest pack. */
 export function rankMatches<T extends MatchableItem>(matches: ItemMatch<T>[]): ItemMatch<T>[] {
   return sortBy(matches, [
     ({ issue }) => ISSUES_BY_SEVERITY.indexOf(issue),
@@ -47,5 +47,6 @@ export function rankMatches<T extends MatchableItem>(matches: ItemMatch<T>[]): I
       issue === 'amount_rounded' ? (getPackSizes(item)[0]?.baseAmount ?? 0) : 0,
     ({ item }) => parseName(item.name).modifiers.length,
     ({ quantity }) => quantity,
+    ({ item }) => getPackSizes(item)[0]?.baseAmount ?? 0,
   ]);
 }

@@ -15,7 +15,7 @@ export interface Chunk {
   amount: Amount | null;
 }
 
-export interface ParsedLine {
+interface ParsedLine {
   name: string;
   amounts: Amount[];
 }

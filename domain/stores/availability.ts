@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { DAY_MS, getIndiaDateTime, getIndiaDayStart, MINUTE_MS } from '../time';
 import type { StoreSchedule } from './store';
 
-export type StoreAvailability =
+type StoreAvailability =
   { state: 'open' } | { state: 'offline' } | { state: 'closed'; opensAt: number };
 
 const ALL_DAY = { openMinute: 0, closeMinute: 0 };

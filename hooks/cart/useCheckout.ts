@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useNavigation } from 'expo-router';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
@@ -8,15 +9,18 @@ import { createStoreQuery } from '@/services/stores';
 import { useCart } from '@/state/cart';
 import { isOrderRefusal, submitCart, useCheckoutStatus } from '@/state/checkout';
 import { useIsOnline } from '@/state/connection';
+import { describeErrorDetails } from '@/translation/describeError';
 
 import { useAddresses } from '../account/useAddresses';
 import { openOrder } from '../navigation';
 import { useAction } from '../useAction';
 import { useLiveQuery } from '../useLiveQuery';
+import { useLocale } from '../useLocale';
 import { useNow } from '../useNow';
 import { useLineConflicts } from './useLineConflicts';
 
 export function useCheckout(storeId: string) {
+  const { t } = useLocale();
   const { notifications } = useAdapters();
   const navigation = useNavigation();
   const now = useNow();
@@ -32,16 +36,20 @@ export function useCheckout(storeId: string) {
       ? { code: 'store_deleted' }
       : store && findDeliveryError(store, deliveryAddress, now);
   const noteError = noteSchema.safeParse(cart.note).error?.issues[0]?.message;
-  const hasProblem = Boolean(storeError ?? noteError) || lineConflicts.conflicts.length > 0;
+  const [blockingReason] = compact([
+    storeError && describeErrorDetails(t, storeError),
+    lineConflicts.conflicts.length > 0 && t('cart.checkMarkedItems'),
+    noteError && t('cart.shortenNote'),
+  ]);
   const canSubmit =
-    isOnline && deliveryAddress !== undefined && !hasProblem && !cart.pendingRequestId;
+    isOnline && deliveryAddress !== undefined && !blockingReason && !cart.pendingRequestId;
 
   const submit = useAction(async () => {
     if (!canSubmit) return;
     try {
       const order = await submitCart(deliveryAddress.id);
       if (!order) return;
-      openOrder(order, 'customer', navigation.isFocused() ? 'replace' : 'push');
+      openOrder(order, 'customer', navigation.isFocused() ? 'replace' : 'navigate');
       void notifications.requestPermission();
     } catch (error) {
       // Otherwise the outcome is unknown, and usePendingOrderRecovery reports it.
@@ -58,6 +66,7 @@ export function useCheckout(storeId: string) {
     deliveryAddress,
     storeError,
     noteError,
+    blockingReason,
     canSubmit,
     isSubmitting,
     submit: submit.run,

@@ -1,6 +1,12 @@
 import { pick } from 'es-toolkit';
 
-import { createCartLine, type RequestedLine, toRequestedLine } from '@/domain/cart/cart';
+import {
+  createCartLine,
+  EMPTY_CART,
+  type RequestedLine,
+  toRequestedLine,
+} from '@/domain/cart/cart';
+import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { getOriginalLines } from '@/domain/orders/lines';
 import { createOrderQuery } from '@/services/orders';
 import { useCart } from '@/state/cart';
@@ -22,12 +28,25 @@ export function useLinesToMove({ storeId, orderId, itemId }: MoveSource) {
   const extraItem = catalogue.data?.find(
     (item) => item.id === itemId && !cartLines.some((line) => line.itemId === itemId),
   );
-  const lines = [...cartLines, ...(extraItem ? [createCartLine(extraItem, 1)] : [])].map((line) =>
-    pick(line, ['name', 'unit', 'quantity']),
-  );
+  const missingLines = includesCurrentCart
+    ? cart.missingNames.map((name) => ({
+        name: name.slice(0, MAX_TEXT_LENGTH.itemName),
+        unit: '',
+        quantity: 1,
+      }))
+    : [];
+  const lines = [
+    ...cartLines,
+    ...missingLines,
+    ...(extraItem ? [createCartLine(extraItem, 1)] : []),
+  ].map((line) => pick(line, ['name', 'unit', 'quantity']));
 
   const query: QueryResult<RequestedLine[]> = orderId
     ? { ...orderQuery, data: order && getOriginalLines(order).map(toRequestedLine) }
     : { ...catalogue, data: itemId && !catalogue.data ? undefined : lines };
-  return { query, order, includesCurrentCart };
+  const instructions = pick(order ?? (includesCurrentCart ? cart : EMPTY_CART), [
+    'note',
+    'missingItemPolicy',
+  ]);
+  return { query, order, instructions, includesCurrentCart };
 }

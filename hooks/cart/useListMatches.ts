@@ -19,7 +19,8 @@ export function useListMatches(items: Item[] | undefined) {
   const matches = automaticMatches.map((match, index) => ({ ...match, ...choicesByIndex[index] }));
   return {
     matches,
-    contents: buildCartContents(matches),
+    // A line with neither an item nor an issue was left out on purpose.
+    contents: buildCartContents(matches.filter(({ item, issue }) => item ?? issue)),
     setChoice: (index: number, choice: MatchChoice) =>
       setChoicesByIndex({ ...choicesByIndex, [index]: choice }),
   };

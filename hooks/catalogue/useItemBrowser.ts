@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { getCatalogueSearch } from '@/domain/catalogue/catalogueSearch';
 import { groupItemsByCategory } from '@/domain/catalogue/categories';
@@ -9,8 +9,8 @@ const NO_ITEMS: Item[] = [];
 /** Returns `items` by category, or ranked by relevance while there is search text. */
 export function useItemBrowser(items: Item[] = NO_ITEMS) {
   const [searchText, setSearchText] = useState('');
-  // Deferred so that a typed character is drawn before the results are.
-  const query = useDeferredValue(searchText.trim());
+  // Not deferred: FlashList changes its layout while rendering, and crashes if React discards a render.
+  const query = searchText.trim();
   const categories = useMemo(() => groupItemsByCategory(items), [items]);
   const visibleItems = useMemo(
     () =>

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useShowDialog } from '@/contexts/ShowDialogContext';
 import { useOwnStoreId } from '@/contexts/UserContext';
 import { AppError } from '@/domain/api/errors';
-import { itemFormSchema, toItemDetails } from '@/domain/catalogue/forms';
+import { itemFormSchema, toItemDetails, toItemFormValues } from '@/domain/catalogue/forms';
 import type { Item } from '@/domain/catalogue/item';
 import { getItemKey } from '@/domain/catalogue/itemKey';
 import { MAX_CATALOGUE_ITEMS } from '@/domain/limits';
-import { formatPriceInput } from '@/domain/money';
 import type { EncodedPhoto } from '@/services/device/photos';
 import { callFunction } from '@/services/firebase/callFunction';
 import { createDocumentId } from '@/services/firebase/firestore';
@@ -25,17 +25,12 @@ export function useItemForm(item: Item | undefined, items: Item[]) {
   const storeId = useOwnStoreId();
   const showDialog = useShowDialog();
   const [itemId] = useState(() => item?.id ?? createDocumentId('items'));
+  const [initialItem] = useState(item);
   // Undefined keeps the current photo and null removes it.
   const [newPhoto, setNewPhoto] = useState<EncodedPhoto | null>();
   const form = useForm({
     resolver: zodResolver(itemFormSchema),
-    defaultValues: {
-      name: item?.name ?? '',
-      category: item?.category ?? '',
-      price: item ? formatPriceInput(item.price) : '',
-      unit: item?.unit ?? '',
-      looseStepGrams: null,
-    },
+    defaultValues: toItemFormValues(item),
   });
   const closeScreen = useCloseScreen(form.formState.isDirty || newPhoto !== undefined);
 
@@ -63,7 +58,13 @@ export function useItemForm(item: Item | undefined, items: Item[]) {
       }
       if (!item && items.length >= MAX_CATALOGUE_ITEMS)
         throw new AppError({ code: 'catalogue_full' });
-      await writeItems(storeId, [{ kind: item ? 'update' : 'create', id: itemId, fields }]);
+      // Untouched fields may have changed on another phone since the editor opened.
+      const editedFields = pickBy(fields, (value, name) => value !== initialItem?.[name]);
+      await writeItems(storeId, [
+        item
+          ? { kind: 'update', id: itemId, fields: editedFields }
+          : { kind: 'create', id: itemId, fields },
+      ]);
       if (newPhoto !== undefined) await savePhoto(newPhoto);
       closeScreen();
     }),

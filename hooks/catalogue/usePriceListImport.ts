@@ -1,10 +1,12 @@
 import { fromByteArray } from 'base64-js';
-import { useState } from 'react';
+import { at, intersection } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useShowDialog } from '@/contexts/ShowDialogContext';
 import { useOwnStoreId } from '@/contexts/UserContext';
 import { AppError } from '@/domain/api/errors';
+import type { ItemDetails } from '@/domain/catalogue/item';
 import { getItemKey } from '@/domain/catalogue/itemKey';
 import { MAX_CATALOGUE_ITEMS, MAX_PRICE_LIST_BYTES } from '@/domain/limits';
 import {
@@ -13,6 +15,7 @@ import {
   type PriceList,
   type PriceListOptions,
 } from '@/domain/priceList';
+import { applyFallbackUnit, type FallbackUnit } from '@/domain/priceList/fallbackUnits';
 import type { PickedFile } from '@/services/adapters';
 import { fetchCatalogueItems } from '@/services/catalogue';
 import { callFunction } from '@/services/firebase/callFunction';
@@ -28,6 +31,15 @@ export interface ImportPreview {
   priceList: PriceList;
   plan: ImportPlan;
   existingCount: number;
+  /** The rows of `plan.added` for which the file states no unit. */
+  addedWithoutUnit: Set<ItemDetails>;
+}
+
+function fillMissingUnits(preview: ImportPreview, fallbackUnit: FallbackUnit): ImportPreview {
+  const added = preview.plan.added.map((row) =>
+    preview.addedWithoutUnit.has(row) ? applyFallbackUnit(row, fallbackUnit) : row,
+  );
+  return { ...preview, plan: { ...preview.plan, added } };
 }
 
 export function usePriceListImport() {
@@ -36,20 +48,25 @@ export function usePriceListImport() {
   const storeId = useOwnStoreId();
   const showDialog = useShowDialog();
   const getNewItemId = useNewItemIds();
-  const [preview, setPreview] = useState<ImportPreview>();
+  const [parsedPreview, setPreview] = useState<ImportPreview>();
+  const [fallbackUnit, setFallbackUnit] = useState<FallbackUnit>();
+  const preview = useMemo(
+    () =>
+      parsedPreview && fallbackUnit ? fillMissingUnits(parsedPreview, fallbackUnit) : parsedPreview,
+    [parsedPreview, fallbackUnit],
+  );
   const [writtenCount, setWrittenCount] = useState(0);
   const writeCount = preview ? preview.plan.added.length + preview.plan.changed.length : 0;
 
   async function loadPreview(file: ImportPreview['file'], options: PriceListOptions) {
     const priceList = await callFunction('previewPriceList', { ...file, options });
     const items = await fetchCatalogueItems(storeId);
-    setPreview({
-      file,
-      options,
-      priceList,
-      plan: planImport(priceList, items),
-      existingCount: items.length,
-    });
+    const plan = planImport(priceList, items);
+    const addedWithoutUnit = new Set(
+      intersection(plan.added, at(priceList.items, priceList.rowsWithoutUnit)),
+    );
+    setPreview({ file, options, priceList, plan, existingCount: items.length, addedWithoutUnit });
+    setFallbackUnit(undefined);
     setWrittenCount(0);
   }
 
@@ -106,6 +123,8 @@ export function usePriceListImport() {
 
   return {
     preview,
+    fallbackUnit,
+    setFallbackUnit,
     writeCount,
     writtenCount,
     chooseFile,

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { MAX_STORES_PER_SEARCH } from '@/domain/limits';
 import { isStoreOpen } from '@/domain/stores/availability';
+import { watchReconnection } from '@/state/connection';
 
 import type { QueryResult } from '../useLiveQuery';
 import { useNow } from '../useNow';
@@ -40,6 +41,9 @@ export function useCrossStoreRequest<Result extends { storeId: string }>(
   useEffect(() => {
     if (canFetch) fetchNextBatch();
   }, [canFetch]);
+
+  // Clearing the error repeats the failed batch.
+  useEffect(() => watchReconnection(() => setError(undefined)), []);
 
   const resultsByStoreId = new Map(
     batches.flatMap((batch) => batch.results).map((result) => [result.storeId, result]),

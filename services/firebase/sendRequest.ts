@@ -7,6 +7,7 @@ import { SECOND_MS } from '@/domain/time';
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
 const NETWORK_ERROR_CODES = [
+  'aborted',
   'unavailable',
   'deadline-exceeded',
   'auth/network-request-failed',

@@ -148,6 +148,7 @@ test('acceptance 7: a delivered order moves to Completed and can be rated once',
 
   await selectTab(ownerPage, '1 Accepted');
   await pressButton(ownerPage, 'Delivered');
+  await pressButton(ownerPage, 'Yes, delivered');
   await selectTab(ownerPage, '1 Completed');
   await expect(getElements(ownerPage, 'order-card')).toHaveText([/Kamla Devi.*Delivered/]);
 
@@ -195,7 +196,7 @@ test('acceptance 9: an offline store is greyed in the list and refuses an order'
   await expect(getText(customerPage, 'This store is not taking orders right now.')).toBeVisible();
   await expectSwipeToSendNothing(customerPage);
   expect(
-    await backend.invoke(customer, 'placeOrder', backend.buildOrderRequest(customer, store)),
+    await backend.getCallResult(customer, 'placeOrder', backend.buildOrderRequest(customer, store)),
   ).toMatchObject({ error: { code: 'store_offline' } });
 });
 

@@ -237,3 +237,14 @@ test('deleting an account signs out, and the owner sees a cancelled order from "
   await selectTab(ownerPage, '1 Completed');
   await expect(getElements(ownerPage, 'order-card')).toHaveText([/Deleted user.*Cancelled/]);
 });
+
+test('an owner sees their own store link without a customer profile, and sets one up at the cart', async ({
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.owner, `/s/${store.shareSlug}`);
+  await pressButton(page, 'Add Potato');
+  await pressButton(page, /View cart/);
+  await completeCustomerSetup(page);
+  await expect(getElements(page, 'cart-line')).toHaveText([/Potato/]);
+});

@@ -61,7 +61,7 @@ test('a lost request keeps the cart and the note, and creates no order if it arr
   await pressButton(page, 'OK');
   await swipeSlider(page);
   await expect(getText(page, 'Order sent')).toBeVisible();
-  await backend.invoke(customer, 'placeOrder', lostRequest.postDataJSON().data);
+  await backend.getCallResult(customer, 'placeOrder', lostRequest.postDataJSON().data);
   expect(await listOrders(backend, customer)).toMatchObject([{ note: 'Ring twice' }]);
 });
 
@@ -216,7 +216,7 @@ test('after a relaunch, a deleted store is named and its cart can move', async (
 }) => {
   await backend.createStore({ name: 'Green Cart' });
   const page = await openDefaultCart(openApp, customer, store);
-  await backend.call(store.owner, 'deleteAccount', {});
+  await backend.callFunction(store.owner, 'deleteAccount', {});
   await page.reload();
   await expect(getText(page, 'This store is no longer on Thaila.')).toBeVisible();
   await pressButton(page, 'Try another store');
@@ -268,6 +268,18 @@ test('a link from beyond 5 km opens the store, and the cart says why it cannot d
     getText(page, 'This store is 7.0 km from your address. It delivers only within 5 km.'),
   ).toBeVisible();
   await expectSwipeToSendNothing(page);
+});
+
+test('a blocked swipe gives its reason beside the slider, with the changed line first', async ({
+  backend,
+  customer,
+  store,
+  openApp,
+}) => {
+  const page = await openDefaultCart(openApp, customer, store);
+  await backend.updateItem(store.items.Tomato, { price: 6000 });
+  await expect(getText(page, 'Check the marked items at the top.')).toBeInViewport();
+  await expect(getElements(page, 'cart-line')).toHaveText([/Tomato/, /Potato/]);
 });
 
 test('a cancellation that loses the race with an acceptance gets a plain message', async ({

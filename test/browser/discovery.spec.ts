@@ -268,3 +268,65 @@ test('the shop calls the other person named on an address set by "I am here now"
     backend.center,
   ]);
 });
+
+test('moving an order keeps its address, its note and "call me"', async ({
+  backend,
+  customer,
+  store,
+  openApp,
+}) => {
+  await createKirana(backend);
+  const address = await backend.createAddress(customer, {
+    label: 'Mother',
+    text: 'C-9, Saket',
+    isDefault: false,
+  });
+  const instructions = { note: 'Ring twice', missingItemPolicy: 'call_me' };
+  const order = await backend.createOrder(customer, store, {
+    status: 'rejected',
+    addressId: address.id,
+    ...instructions,
+  });
+  const page = await openApp(customer);
+  await getElements(page, 'store-card').first().waitFor();
+  await pressButton(page, /^The shop said no/);
+  await pressButton(page, 'Try another store');
+  await pressButton(page, 'Deliver to Mother');
+  await pressButton(page, 'Move my cart here: Sharma Kirana');
+  await swipeSlider(page);
+  await expect
+    .poll(() => backend.listDocuments('orders', { customerId: customer.id, status: 'received' }))
+    .toMatchObject([{ addressText: order.addressText, ...instructions }]);
+});
+
+test('a list adds to a cart from the same store, and a line left out is not called missing', async ({
+  customer,
+  store,
+  openApp,
+}) => {
+  const page = await openDefaultCart(openApp, customer, store);
+  await page.goto('/');
+  await submitList(page, '1 kg aloo, 100 g adrak');
+  await pressButton(page, `Choose this store: ${store.name}`);
+  await pressButton(page, 'One less Ginger');
+  await pressButton(page, /^Add to cart/);
+  await expect(getElements(page, 'cart-line')).toHaveText([/Potato₹120 · 3 kg/, /Tomato/]);
+  await expect(getText(page, 'Not available here')).toBeHidden();
+});
+
+test('a search made offline runs when the connection returns', async ({
+  customer,
+  store,
+  openApp,
+}) => {
+  const page = await openApp(customer);
+  await expect(getText(page, store.name)).toBeVisible();
+  await page.context().setOffline(true);
+  const failedSearch = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/searchItems'),
+  );
+  await getField(page, 'Search shops or items').fill('aloo');
+  await failedSearch;
+  await page.context().setOffline(false);
+  await expect(getButton(page, 'Add Potato')).toBeVisible();
+});

@@ -54,5 +54,6 @@ test('a new owner and a new customer complete an order in two tabs, with no relo
   await selectTab(ownerPage, 'Accepted');
   await pressButton(ownerPage, 'View');
   await pressButton(ownerPage, 'Mark delivered');
+  await pressButton(ownerPage, 'Yes, delivered');
   await expect(getText(timeline, 'Delivered')).toBeVisible();
 });

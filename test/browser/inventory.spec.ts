@@ -195,3 +195,30 @@ test('selling loose converts the price of a smaller pack to a price per kilogram
   await page.getByRole('switch', { name: 'Sold loose, by weight' }).click();
   await expect(getField(page, 'Price for 1 kg')).toHaveValue('180');
 });
+
+test('today’s price of loose goods is typed per kilogram', async ({ backend, openApp }) => {
+  const store = await backend.createStore({
+    items: [{ name: 'Bhindi', price: 1000, unit: '250 g', isLoose: true }],
+  });
+  const page = await openApp(store.owner, '/prices');
+  await getField(page, 'Price of Bhindi').fill('60');
+  await expect(getText(page, '1 kg · was ₹40')).toBeVisible();
+  await pressButton(page, 'Save 1 change');
+  await expect
+    .poll(() => backend.getDocument(`items/${store.items.Bhindi.id}`))
+    .toMatchObject({ price: 1500, unit: '250 g' });
+});
+
+test('saving the editor keeps a price that changed while it was open', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.owner, `/item?itemId=${store.items.Potato.id}`);
+  await getField(page, 'Category (optional)').fill('Roots');
+  await backend.updateItem(store.items.Potato, { price: 6000 });
+  await pressButton(page, 'Save item');
+  await expect
+    .poll(() => backend.getDocument(`items/${store.items.Potato.id}`))
+    .toMatchObject({ price: 6000, category: 'Roots' });
+});

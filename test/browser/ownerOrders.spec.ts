@@ -175,6 +175,7 @@ test('a 25-line order is delivered with one line struck and the right total on b
   );
   await pollNotificationTitles(customerPage).toEqual([expect.stringContaining('has changed')]);
   await pressButton(ownerPage, 'Mark delivered');
+  await pressButton(ownerPage, 'Yes, delivered');
 
   await expect(getElements(ownerPage, 'order-summary')).toContainText(/₹305\.00.*Delivered/);
   await expect(customerPage.getByRole('group', { name: 'Total: ₹305.00' })).toBeVisible();
@@ -197,6 +198,7 @@ test('a reduced line stays in stock if the owner says so, and Reorder restores i
   await ownerPage.getByRole('switch', { name: 'Also mark out of stock' }).click();
   await pressButton(ownerPage, 'Save · new total ₹65.00');
   await pressButton(ownerPage, 'Mark delivered');
+  await pressButton(ownerPage, 'Yes, delivered');
 
   const customerPage = await openApp(customer, '/orders');
   await pressButton(customerPage, 'Reorder');
@@ -263,6 +265,7 @@ test('a failed delivery is reported, set aside and excluded from the cash, and c
   await expect(page.getByRole('tab', { name: '1 Accepted' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'To collect: ₹18' })).toBeVisible();
   await pressButton(getElements(page, 'order-card', '₹105'), 'Delivered');
+  await pressButton(page, 'Yes, delivered');
   await expect(page.getByRole('group', { name: 'Cash today: ₹105' })).toBeVisible();
 });
 
@@ -302,4 +305,25 @@ test('an offline store can still accept an order that was already placed', async
   await expect(getButton(page, 'Start taking orders')).toBeVisible();
   await pressButton(page, 'Accept');
   await expect(page.getByRole('tab', { name: '1 Accepted' })).toBeVisible();
+});
+
+test('a second tap on Accept does not accept the order that slides under the finger', async ({
+  backend,
+  customer,
+  store,
+  openApp,
+}) => {
+  await backend.createOrder(customer, store);
+  await backend.createOrder(customer, store);
+  const page = await openApp(store.owner);
+  // With this clock stopped, the two taps are simultaneous however slow the machine is.
+  await expect(getElements(page, 'order-card')).toHaveCount(2);
+  await page.evaluate(() => (performance.now = () => 1));
+  await getButton(page, 'Accept').first().click();
+  await expect(getElements(page, 'order-card')).toHaveCount(1);
+  await pressButton(page, 'Accept');
+  await expect(getButton(page, 'Accept')).toBeEnabled();
+  expect(
+    await backend.listDocuments('orders', { storeId: store.id, status: 'received' }),
+  ).toHaveLength(1);
 });

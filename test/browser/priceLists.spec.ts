@@ -5,6 +5,7 @@ import writeExcelFile from 'write-excel-file/node';
 
 import {
   chooseFile,
+  expectTopToBottom,
   getButton,
   getElements,
   getField,
@@ -122,4 +123,20 @@ test('an exported price list imports back unchanged', async ({ store, openApp })
   await choosePriceList(page, await readFile(await download.path()));
   await expect(getText(page, 'Already the same: 3')).toBeVisible();
   await expect(getButton(page, /^Save/)).toBeHidden();
+});
+
+test('rows with no unit are saved only once the owner says what their prices are for', async ({
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.owner, '/import');
+  await choosePriceList(page, 'Item,Price\nRice,105\nMilk,57.5\nEggs,6.5');
+  await expect(getButton(page, 'Save 3 items')).toBeDisabled();
+  await selectOption(page, 'Kg, litre or piece, as usual');
+  await expectTopToBottom(getElements(page, 'preview-row'), [
+    /Rice.*1 kg/,
+    /Milk.*1 litre/,
+    /Eggs.*1 piece/,
+  ]);
+  await expect(getButton(page, 'Save 3 items')).toBeEnabled();
 });

@@ -168,13 +168,11 @@ test('the history is newest first and loads older pages on request', async ({
   });
   await Promise.all(
     range(1, 18).map((age) =>
-      backend.db
-        .doc(`orders/${id}${age}`)
-        .set({
-          ...newestOrder,
-          storeName: `Store ${age}.`,
-          createdAt: newestOrder.createdAt - age,
-        }),
+      backend.db.doc(`orders/${id}${age}`).set({
+        ...newestOrder,
+        storeName: `Store ${age}.`,
+        createdAt: newestOrder.createdAt - age,
+      }),
     ),
   );
   const page = await openApp(customer, '/orders', { viewport: { width: 390, height: 4800 } });
@@ -195,7 +193,7 @@ test('a store’s page leads to its reviews, which show first names only', async
 }) => {
   for (const stars of [5, 4]) {
     const order = await backend.createOrder(customer, store, { status: 'delivered' });
-    await backend.call(customer, 'submitReview', {
+    await backend.callFunction(customer, 'submitReview', {
       orderId: order.id,
       stars,
       text: '<b>Fresh</b>',
@@ -217,4 +215,10 @@ test('a store name with translation syntax is shown as typed', async ({
   const page = await openDefaultCart(openApp, customer, await backend.createStore({ name }));
   await pressButton(page, 'Or tap here to confirm');
   await expect(getText(page, `You will pay ${name} ₹105.00 in cash at the door.`)).toBeVisible();
+});
+
+test('a double tap on Add leaves the item in the cart', async ({ customer, store, openApp }) => {
+  const page = await openApp(customer, `/store/${store.id}`);
+  await getButton(page, 'Add Potato').dblclick({ position: { x: 8, y: 24 } });
+  await expect(getElements(page, 'cart-bar')).toContainText('1 item');
 });

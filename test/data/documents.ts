@@ -55,6 +55,7 @@ export function buildItemDocument(
     unit: '1 kg',
     photoId: null,
     inStock: true,
+    isLoose: false,
     isDeleted: false,
     updatedAt,
     ...fields,

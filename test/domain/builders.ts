@@ -7,6 +7,7 @@ export function buildItem(fields = {}) {
     unit: '1 kg',
     photoId: null,
     inStock: true,
+    isLoose: false,
     ...fields,
   };
 }

@@ -77,6 +77,7 @@ test('₹40 a kg sold by 250 g is an item of 250 g at ₹10', () => {
     category: '',
     unit: '250 g',
     price: 1000,
+    isLoose: true,
   });
 });
 

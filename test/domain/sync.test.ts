@@ -22,6 +22,7 @@ const itemArbitrary = fc.record({
   unit: fc.string(),
   photoId: fc.option(fc.string()),
   inStock: fc.boolean(),
+  isLoose: fc.boolean(),
 });
 const changesArbitrary = fc.array(
   fc

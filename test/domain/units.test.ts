@@ -2,11 +2,11 @@ import { expect, test } from '@jest/globals';
 import fc from 'fast-check';
 
 import { getItemKey } from '@/domain/catalogue/itemKey';
+import { getLoosePricing } from '@/domain/catalogue/looseGoods';
 import {
   formatAmount,
   formatAmountWithCount,
   getBaseAmount,
-  getLoosePricing,
   parseMeasure,
 } from '@/domain/catalogue/units';
 import { LANGUAGES } from '@/domain/language';

@@ -11,12 +11,16 @@ const PROTECTED_CALLABLES = CALLABLE_NAMES.filter(
 const backend = setUpBackend();
 
 test.each(PROTECTED_CALLABLES)('%s refuses a signed-out caller', async (name) => {
-  expect(await backend.invoke(undefined, name, {})).toEqual(createErrorResult('account_required'));
+  expect(await backend.getCallResult(undefined, name, {})).toEqual(
+    createErrorResult('account_required'),
+  );
 });
 
 test.each(PROTECTED_CALLABLES)("%s refuses a deleted account's token", async (name) => {
   const user = await backend.createUser();
-  await backend.call(user, 'deleteAccount', {});
+  await backend.callFunction(user, 'deleteAccount', {});
 
-  expect(await backend.invoke(user, name, {})).toEqual(createErrorResult('account_required'));
+  expect(await backend.getCallResult(user, name, {})).toEqual(
+    createErrorResult('account_required'),
+  );
 });

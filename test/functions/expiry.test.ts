@@ -11,7 +11,7 @@ test('every collection with a future expiresAt timestamp has a TTL policy', asyn
   const customer = await backend.createCustomer();
   await signIn(backend, customer.phone);
   await backend.createOrder(customer, await backend.createStore());
-  await backend.call(customer, 'resolveOrderRequest', { requestId: 'unsent' });
+  await backend.callFunction(customer, 'resolveOrderRequest', { requestId: 'unsent' });
 
   const expiringFields = [];
   for (const collection of await backend.db.listCollections()) {

@@ -15,7 +15,7 @@ const HAZARDOUS_STRINGS = ['\ud83d', 'a/b', 'constructor'];
 
 const backend = setUpBackend();
 
-const junkArbitrary = fc.oneof(
+const malformedValueArbitrary = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
   fc.string({ unit: 'binary' }),
   fc.base64String(),
@@ -91,25 +91,31 @@ function listPropertyPaths(value) {
   ]);
 }
 
-/** Lists each position in `data` that junk can replace: the whole value, or a property at any depth. */
+/** Lists each position in `data` that malformed can replace: the whole value, or a property at any depth. */
 function listTargets(data) {
   return listPropertyPaths({ data }).map((path) => ({ data, path }));
 }
 
-test.each(CALLABLE_NAMES)('%s answers junk without an internal error', async (name) => {
+test.each(CALLABLE_NAMES)('%s answers malformed without an internal error', async (name) => {
   const { user, inputs } = await createValidInputs();
   const targets = inputs[name].flatMap(listTargets);
   const examples = targets.flatMap((target) => HAZARDOUS_STRINGS.map((text) => [target, text]));
 
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...targets), junkArbitrary, async ({ data, path }, junk) => {
-      const corruptedData = set(cloneDeep({ data }), path, junk).data;
-      await expect(backend.invoke(user, name, corruptedData)).resolves.toHaveProperty('ok');
-    }),
+    fc.asyncProperty(
+      fc.constantFrom(...targets),
+      malformedValueArbitrary,
+      async ({ data, path }, malformed) => {
+        const corruptedData = set(cloneDeep({ data }), path, malformed).data;
+        await expect(backend.getCallResult(user, name, corruptedData)).resolves.toHaveProperty(
+          'ok',
+        );
+      },
+    ),
     { seed: 1, examples, numRuns: examples.length + RANDOM_RUN_COUNT },
   );
   // An input that is invalid before corruption would only ever exercise the schema.
   for (const data of inputs[name]) {
-    expect(getOutcome(await backend.invoke(user, name, data))).not.toBe('invalid_input');
+    expect(getOutcome(await backend.getCallResult(user, name, data))).not.toBe('invalid_input');
   }
 });

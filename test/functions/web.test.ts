@@ -107,7 +107,7 @@ test.each([
   ['thumbnail', 200],
 ])('serves the %s photo as immutable', async (size, byteCount) => {
   const store = await backend.createStore();
-  const { photoId } = await backend.call(store.owner, 'setItemPhoto', {
+  const { photoId } = await backend.callFunction(store.owner, 'setItemPhoto', {
     itemId: store.items.Potato.id,
     photo: createPhoto(2000, 200),
   });

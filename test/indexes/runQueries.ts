@@ -76,10 +76,13 @@ async function runAppQueries(backend, user, store) {
 }
 
 async function runServerQueries(backend, user, store) {
-  await backend.call(user, 'getCatalogue', { storeId: store.id });
-  await backend.call(user, 'searchItems', { storeIds: [store.id, 'otherStore'], query: 'potato' });
+  await backend.callFunction(user, 'getCatalogue', { storeId: store.id });
+  await backend.callFunction(user, 'searchItems', {
+    storeIds: [store.id, 'otherStore'],
+    query: 'potato',
+  });
   await handleWebRequest(backend.db, `/s/${store.shareSlug}`);
-  await backend.call(user, 'deleteAccount', {});
+  await backend.callFunction(user, 'deleteAccount', {});
   await purgeAccountData(backend.context, user.id);
 }
 

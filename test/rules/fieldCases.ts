@@ -114,6 +114,7 @@ const FIELD_TABLE = [
       price: createIntegerValues(1, MAX_PRICE_PAISE),
       unit: createTextValues(1, MAX_TEXT_LENGTH.unit),
       inStock: BOOLEAN_VALUES,
+      isLoose: BOOLEAN_VALUES,
       isDeleted: BOOLEAN_VALUES,
       updatedAt: {
         valid: { 'server time': serverTimestamp() },

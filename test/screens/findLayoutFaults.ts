@@ -4,6 +4,8 @@ export function findLayoutFaults(language) {
   const MIN_CONTRAST = 7;
   const MIN_TARGET_PIXELS = 48;
   const TOLERANCE = 1;
+  // At twice the font size, a word of 12 letters is wider than a 320-pixel screen's content.
+  const MAY_WRAP_MID_WORD = /[a-z]{12}/i;
   const LATIN_ALLOWED_IN_HINDI = /English|https?:\S+|xlsx|csv|UTF/gi;
 
   const faults = [];
@@ -93,7 +95,11 @@ export function findLayoutFaults(language) {
     );
     for (const { 0: word, index } of node.data.matchAll(/[^\s/-]+/g)) {
       const boxes = getLineBoxes(node, index, index + word.length);
-      if (new Set(boxes.map((box) => Math.round(box.top))).size > 1 && !text.includes('://'))
+      if (
+        new Set(boxes.map((box) => Math.round(box.top))).size > 1 &&
+        !MAY_WRAP_MID_WORD.test(word) &&
+        !text.includes('://')
+      )
         faults.push(`word split across lines: ${word}`);
       if (
         boxes.some(

@@ -50,7 +50,7 @@ export async function seedScreenData(backend, content) {
     ...getNearbyPoint(2.3),
   });
   const jpeg = (await createJpeg(160, 160)).toString('base64');
-  await backend.call(store.owner, 'setItemPhoto', {
+  await backend.callFunction(store.owner, 'setItemPhoto', {
     itemId: store.items.Apple.id,
     photo: { full: jpeg, thumbnail: jpeg },
   });
@@ -78,7 +78,7 @@ export async function seedScreenData(backend, content) {
 
   const createOrder = (options) => backend.createOrder(customer, store, options);
   const reviewed = await createOrder({ status: 'delivered' });
-  await backend.call(customer, 'submitReview', {
+  await backend.callFunction(customer, 'submitReview', {
     orderId: reviewed.id,
     stars: 4,
     text: content.review,
@@ -89,7 +89,7 @@ export async function seedScreenData(backend, content) {
     quantities: { Potato: 2, Tomato: 1, Carrot: 3 },
   });
   const failed = await createOrder({ status: 'accepted' });
-  await backend.call(store.owner, 'recordDeliveryFailure', {
+  await backend.callFunction(store.owner, 'recordDeliveryFailure', {
     orderId: failed.id,
     reason: 'nobody_home',
   });
@@ -99,7 +99,7 @@ export async function seedScreenData(backend, content) {
     note,
     addressId: parentAddress.id,
   });
-  await backend.call(store.owner, 'reduceOrderLine', {
+  await backend.callFunction(store.owner, 'reduceOrderLine', {
     orderId: accepted.id,
     itemId: store.items.Onion.id,
     quantity: 0,

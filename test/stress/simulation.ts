@@ -42,11 +42,13 @@ function isLockTimeout(error) {
 
 /** Invokes a callable and counts its reply. A call that fails on a lock timeout is `aborted`. */
 export async function sendCall(simulation, userId, name, data) {
-  const result = await simulation.backend.invoke({ id: userId }, name, data).catch((error) => {
-    if (isLockTimeout(error)) return { ok: false, error: { code: 'aborted' } };
-    simulation.violations.push(`${name} threw an internal error: ${error.message}`);
-    return { ok: false, error: { code: 'internal' } };
-  });
+  const result = await simulation.backend
+    .getCallResult({ id: userId }, name, data)
+    .catch((error) => {
+      if (isLockTimeout(error)) return { ok: false, error: { code: 'aborted' } };
+      simulation.violations.push(`${name} threw an internal error: ${error.message}`);
+      return { ok: false, error: { code: 'internal' } };
+    });
   const outcome = result.ok ? 'ok' : result.error.code;
   simulation.replyCounts[outcome] = (simulation.replyCounts[outcome] ?? 0) + 1;
   return result;

@@ -48,13 +48,13 @@ export function createBackend(
   };
 
   /** Resolves to the callable's `{ ok, value }` or `{ ok, error }`. */
-  function invoke(user, name, data, ipAddress = '127.0.0.1') {
+  function getCallResult(user, name, data, ipAddress = '127.0.0.1') {
     return invokeCallable(context, name, { data, userId: user?.id, ipAddress });
   }
 
   /** Resolves to the callable's value, and throws if it returns an error. */
-  async function call(user, name, data) {
-    const result = await invoke(user, name, data);
+  async function callFunction(user, name, data) {
+    const result = await getCallResult(user, name, data);
     if (!result.ok) throw new Error(`${name} returned ${JSON.stringify(result.error)}`);
     return result.value;
   }
@@ -128,7 +128,11 @@ export function createBackend(
 
   function setOrderStatus(order, status, reason = 'no_delivery_person') {
     const actorId = status === 'cancelled' ? order.customerId : order.ownerId;
-    return call({ id: actorId }, 'updateOrderStatus', { orderId: order.id, status, reason });
+    return callFunction({ id: actorId }, 'updateOrderStatus', {
+      orderId: order.id,
+      status,
+      reason,
+    });
   }
 
   /** Places an order and advances it to `status` through the real handlers. */
@@ -137,7 +141,7 @@ export function createBackend(
     store,
     { status = 'received', quantities = undefined, ...fields } = {},
   ) {
-    const order = await call(customer, 'placeOrder', {
+    const order = await callFunction(customer, 'placeOrder', {
       ...buildOrderRequest(customer, store, quantities),
       ...fields,
     });
@@ -159,8 +163,8 @@ export function createBackend(
     center,
     projectId,
     sentMessages,
-    invoke,
-    call,
+    getCallResult,
+    callFunction,
     createUser,
     createAddress,
     createCustomer,

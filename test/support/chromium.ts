@@ -1,6 +1,6 @@
 import which from 'which';
 
-import { exitWithMessage } from '@/dev/launcher/prerequisites';
+import { exitWithMessage } from '../../dev/launcher/prerequisites';
 
 export function getChromiumLaunchOptions() {
   const executablePath =

@@ -5,6 +5,7 @@ import { expect, test as base } from '@playwright/test';
 import { PROJECT_ID } from '../emulators/settings';
 import { createBackend } from './backend';
 import { installSession } from './browserSession';
+import { terminateChannelsOnUnload } from './channelCleanup';
 
 export { expect };
 
@@ -77,6 +78,7 @@ export const test = base.extend({
       });
       contexts.push(context);
       await context.addInitScript(recordDeviceCalls);
+      context.on('page', terminateChannelsOnUnload);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
       if (user) await installSession(page, backend, user, role);

@@ -23,6 +23,8 @@ export const en = {
   save: 'Save address',
   delete: 'Delete address',
   deleteTitle: 'Delete this address?',
+  sameAgainTitle: 'That order was for “{{label}}”',
+  deliverToLabel: 'Deliver to {{label}}',
 };
 
 export const hi: typeof en = {
@@ -45,9 +47,11 @@ export const hi: typeof en = {
   contactLine: 'लेने वाले: {{contact}}',
   map: 'नक्शा',
   pinHint: 'नक्शे को दबाकर दरवाज़े पर पिन लगाएँ।',
-  pinSet: 'पिन लग गया। हटाने के लिए दूसरी जगह दबाएँ।',
+  pinSet: 'पिन लग गया। जगह बदलनी हो तो नक्शे को दबाएँ।',
   hereNow: 'मैं अभी यहीं हूँ',
   save: 'पता सेव करें',
   delete: 'पता हटाएँ',
   deleteTitle: 'यह पता हटाना है?',
+  sameAgainTitle: 'वह ऑर्डर “{{label}}” के लिए था',
+  deliverToLabel: '{{label}} पर मँगाएँ',
 };

@@ -50,6 +50,8 @@ export const en = {
   viewOrder: 'See my order',
   notPlacedTitle: 'Your order did not go through',
   notPlacedMessage: 'Nothing was ordered. Swipe again in your cart to send it.',
+  checkMarkedItems: 'Check the marked items at the top.',
+  shortenNote: 'Your note is too long.',
 };
 
 export const hi: typeof en = {
@@ -103,4 +105,6 @@ export const hi: typeof en = {
   viewOrder: 'मेरा ऑर्डर देखें',
   notPlacedTitle: 'आपका ऑर्डर नहीं गया',
   notPlacedMessage: 'कुछ भी ऑर्डर नहीं हुआ। भेजने के लिए थैले में फिर से सरकाएँ।',
+  checkMarkedItems: 'ऊपर निशान लगा सामान देख लें।',
+  shortenNote: 'आपकी लिखी बात बहुत लंबी है।',
 };

@@ -1,6 +1,6 @@
 export const en = {
   addOne: 'Add one item',
-  addOneHint: 'With your own name and photo',
+  addOneHint: 'Type its name and add a photo',
   newTitle: 'New item',
   editTitle: 'Edit item',
   name: 'Item name',
@@ -29,7 +29,7 @@ export const en = {
 
 export const hi: typeof en = {
   addOne: 'एक सामान जोड़ें',
-  addOneHint: 'अपने नाम और फ़ोटो के साथ',
+  addOneHint: 'सामान का नाम और फ़ोटो ख़ुद डालें',
   newTitle: 'नया सामान',
   editTitle: 'सामान बदलें',
   name: 'सामान का नाम',

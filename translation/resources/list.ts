@@ -19,6 +19,8 @@ export const en = {
     unit_mismatch: 'Sold in a different measure. Check it.',
     quantity_capped: 'You can order up to 99.',
   },
+  clear: 'Clear the list',
+  clearTitle: 'Clear the whole list?',
 };
 
 export const hi: typeof en = {
@@ -42,4 +44,6 @@ export const hi: typeof en = {
     unit_mismatch: 'दूसरे नाप में मिलता है। मात्रा देख लें।',
     quantity_capped: '99 तक ही मँगा सकते हैं।',
   },
+  clear: 'पर्ची मिटाएँ',
+  clearTitle: 'पूरी पर्ची मिटानी है?',
 };

@@ -74,7 +74,7 @@ export const hi: typeof en = {
   orderAgain: 'वही सामान फिर मँगाएँ',
   status: {
     received: 'जवाब बाकी',
-    accepted: 'ले लिया',
+    accepted: 'ऑर्डर पक्का',
     rejected: 'मना किया',
     cancelled: 'रद्द हुआ',
     delivered: 'पहुँच गया',
@@ -122,6 +122,6 @@ export const hi: typeof en = {
     address_not_found: 'पता नहीं मिला',
     customer_declined: 'ग्राहक ने सामान नहीं लिया',
     customer_deleted: 'ग्राहक ने अपना खाता हटा दिया',
-    owner_deleted: 'दुकान ने थैला छोड़ दिया',
+    owner_deleted: 'यह दुकान अब थैला ऐप पर नहीं है',
   },
 };

@@ -46,6 +46,8 @@ export const en = {
   sendAmount: 'Send {{amount}}',
   markOutOfStock: 'Also mark out of stock',
   saveNewTotal: 'Save · new total {{total}}',
+  deliveredTitle: 'Delivered to {{name}}?',
+  deliveredConfirm: 'Yes, delivered',
 };
 
 export const hi: typeof en = {
@@ -79,8 +81,8 @@ export const hi: typeof en = {
   customerNote: 'ग्राहक की बात',
   customerMap: 'नक्शे पर ग्राहक की जगह',
   policies: {
-    send_rest: 'कुछ न हो तो बाकी भेज दें।',
-    call_me: 'कुछ न हो तो ग्राहक को फ़ोन करें।',
+    send_rest: 'कोई सामान न हो तो बाकी भेज दें।',
+    call_me: 'कोई सामान न हो तो ग्राहक को फ़ोन करें।',
   },
   moreOptions: 'और विकल्प',
   shareSlip: 'डिलीवरी की पर्ची भेजें',
@@ -96,4 +98,6 @@ export const hi: typeof en = {
   sendAmount: '{{amount}} भेजेंगे',
   markOutOfStock: 'दुकान में भी ख़त्म दिखाएँ',
   saveNewTotal: 'सेव करें · नया कुल {{total}}',
+  deliveredTitle: '{{name}} को सामान पहुँच गया?',
+  deliveredConfirm: 'हाँ, पहुँच गया',
 };

@@ -68,6 +68,8 @@ export const en = {
     other_sheet: 'Another sheet, not imported',
     ambiguous: 'You have this in several sizes. Add the unit.',
   },
+  missingUnit: 'Some rows have no unit. Their prices are for',
+  usualUnit: 'Kg, litre or piece, as usual',
 };
 
 export const hi: typeof en = {
@@ -137,4 +139,6 @@ export const hi: typeof en = {
     other_sheet: 'दूसरी शीट है, नहीं जोड़ी',
     ambiguous: 'यह आपके पास कई नाप में है। नाप भी लिखें।',
   },
+  missingUnit: 'कुछ लाइनों में नाप नहीं है। उनका दाम कितने का है',
+  usualUnit: 'किलो, लीटर या पीस, जैसे बिकता है',
 };

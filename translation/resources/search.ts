@@ -12,7 +12,7 @@ export const hi: typeof en = {
   suggestions: 'सुझाव',
   noMatches: '“{{query}}” नहीं मिला',
   noMatchesHint: 'हिंदी या अंग्रेज़ी में कोई और नाम लिखें।',
-  scope_one: 'सबसे पास की {{count}} खुली दुकान में खोजा।',
+  scope_one: 'सबसे पास की खुली दुकान में खोजा।',
   scope_other: 'सबसे पास की {{count}} खुली दुकानों में खोजा।',
   moreStores: 'और दुकानों में खोजें',
   moreNamedStores: 'इस नाम की और दुकानें',

@@ -12,6 +12,7 @@ import { useAddressForm } from '@/hooks/account/useAddressForm';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { callFunction } from '@/services/firebase/callFunction';
+import { useCart } from '@/state/cart';
 
 export default function CustomerSetupScreen() {
   const { t } = useLocale();
@@ -19,6 +20,7 @@ export default function CustomerSetupScreen() {
     resolver: zodResolver(nameFormSchema),
     defaultValues: { name: useUser().name },
   });
+  const hasCart = useCart((cart) => cart.store !== null);
   const { form, saveForm } = useAddressForm(undefined);
   const save = useAction(() =>
     saveForm(() => callFunction('registerCustomer', nameForm.getValues())),
@@ -26,6 +28,8 @@ export default function CustomerSetupScreen() {
   return (
     <SetupFlow
       role="customer"
+      nextHref={hasCart ? '/cart' : '/'}
+      hasTypedText={nameForm.formState.isDirty || form.formState.isDirty}
       detailFields={
         <>
           <Text color="secondary">{t('setup.nameHint')}</Text>

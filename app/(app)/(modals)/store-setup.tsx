@@ -13,6 +13,7 @@ export default function StoreSetupScreen() {
   return (
     <SetupFlow
       role="owner"
+      hasTypedText={form.formState.isDirty}
       detailFields={<StoreDetailFields form={form} />}
       validateDetails={() => form.trigger(['name', 'type', 'phone'])}
       onLocated={(pin) => form.setValue('pin', form.getValues('pin') ?? pin)}

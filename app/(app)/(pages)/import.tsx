@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Screen } from '@/components/frame/Screen';
+import { FallbackUnitChips } from '@/components/inventory/ImportOptions';
 import { ImportPreviewList } from '@/components/inventory/ImportPreviewList';
 import { ActionButton, Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,8 +16,18 @@ import { useLocale } from '@/hooks/useLocale';
 export default function ImportScreen() {
   const { t } = useLocale();
   const [pastedText, setPastedText] = useState('');
-  const { preview, writeCount, writtenCount, chooseFile, readText, changeOptions, save, reset } =
-    usePriceListImport();
+  const {
+    preview,
+    fallbackUnit,
+    setFallbackUnit,
+    writeCount,
+    writtenCount,
+    chooseFile,
+    readText,
+    changeOptions,
+    save,
+    reset,
+  } = usePriceListImport();
   const isDone = writeCount > 0 && writtenCount === writeCount;
   const hasText = pastedText.trim() !== '';
   const closeScreen = useCloseScreen(hasText && !isDone);
@@ -74,6 +85,7 @@ export default function ImportScreen() {
     );
   }
 
+  const needsUnit = preview.addedWithoutUnit.size > 0;
   const footer = writeCount > 0 && (
     <>
       {(save.isPending || writtenCount > 0) && (
@@ -85,7 +97,7 @@ export default function ImportScreen() {
       )}
       <ActionButton
         label={t('priceList.save', { count: writeCount - writtenCount })}
-        isDisabled={changeOptions.isPending}
+        isDisabled={changeOptions.isPending || (needsUnit && !fallbackUnit)}
         action={save}
       />
     </>
@@ -101,6 +113,13 @@ export default function ImportScreen() {
         preview={preview}
         isBusy={changeOptions.isPending || save.isPending}
         onChangeOptions={changeOptions.run}
+        unitQuestion={
+          needsUnit &&
+          !save.isPending &&
+          writtenCount === 0 && (
+            <FallbackUnitChips value={fallbackUnit} onChange={setFallbackUnit} />
+          )
+        }
       />
     </Screen>
   );

@@ -6,7 +6,8 @@ import { StoreComparisons } from '@/components/search/StoreComparisons';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { buildMovedContents } from '@/domain/cart/contents';
 import type { Store } from '@/domain/stores/store';
-import { useCartActions } from '@/hooks/cart/useCartActions';
+import { useAddresses } from '@/hooks/account/useAddresses';
+import { useFillCart } from '@/hooks/cart/useFillCart';
 import { type MoveSource, useLinesToMove } from '@/hooks/cart/useLinesToMove';
 import { useLocale } from '@/hooks/useLocale';
 import { fetchCatalogueItems } from '@/services/catalogue';
@@ -14,13 +15,14 @@ import { fetchCatalogueItems } from '@/services/catalogue';
 export default function OtherStoresScreen() {
   const { t } = useLocale();
   const source = useLocalSearchParams<MoveSource>();
-  const { query, order, includesCurrentCart } = useLinesToMove(source);
-  const { fillCart } = useCartActions();
+  const { query, order, instructions, includesCurrentCart } = useLinesToMove(source);
+  const fillCart = useFillCart();
+  const { deliveryAddress } = useAddresses();
   const lines = query.data ?? [];
 
   async function moveCart(store: Store) {
     const contents = buildMovedContents(lines, await fetchCatalogueItems(store.id));
-    await fillCart(store, contents, includesCurrentCart);
+    await fillCart(store, { ...contents, ...instructions }, includesCurrentCart);
   }
 
   return (
@@ -28,6 +30,7 @@ export default function OtherStoresScreen() {
       {order && <RejectionBanner order={order} role="customer" />}
       <QueryFallback query={query}>
         <StoreComparisons
+          key={deliveryAddress?.id}
           basket={{ lines }}
           excludedStoreId={source.storeId}
           actionLabel={t('move.moveHere')}

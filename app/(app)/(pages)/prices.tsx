@@ -1,9 +1,12 @@
+import { useMemo } from 'react';
+
 import { Screen } from '@/components/frame/Screen';
 import { NoItems } from '@/components/inventory/NoItems';
 import { OwnCatalogue, type OwnCatalogueData } from '@/components/inventory/OwnCatalogue';
 import { PriceEntryList } from '@/components/inventory/PriceEntryList';
 import { ActionButton } from '@/components/ui/Button';
 import { useAdapters } from '@/contexts/AdaptersContext';
+import { fromQuotedPrice, toQuotedItem } from '@/domain/catalogue/looseGoods';
 import { getStoreLink } from '@/domain/stores/store';
 import { usePriceDrafts } from '@/hooks/catalogue/usePriceDrafts';
 import { useAction } from '@/hooks/useAction';
@@ -20,16 +23,20 @@ export default function PricesScreen() {
 function PriceEditor({ store, items }: OwnCatalogueData) {
   const { t, language } = useLocale();
   const { sharing, linkOrigin } = useAdapters();
+  const quotedItems = useMemo(() => items.map(toQuotedItem), [items]);
   const priceDrafts = usePriceDrafts({
-    items,
-    createWrite: ({ id }, price) => ({ kind: 'update', id, fields: { price } }),
+    items: quotedItems,
+    createWrite(quotedItem, quotedPrice) {
+      const item = items.find(({ id }) => id === quotedItem.id) ?? quotedItem;
+      return { kind: 'update', id: item.id, fields: { price: fromQuotedPrice(item, quotedPrice) } };
+    },
     closesOnSave: false,
   });
   const share = useAction(() =>
     sharing.shareText(
       formatPriceMessage(
         t,
-        { storeName: store.name, link: getStoreLink(linkOrigin, store), items },
+        { storeName: store.name, link: getStoreLink(linkOrigin, store), items: quotedItems },
         language,
       ),
     ),
@@ -53,7 +60,7 @@ function PriceEditor({ store, items }: OwnCatalogueData) {
   return (
     <Screen isList title={t('prices.title')} footer={items.length > 0 && footer}>
       <PriceEntryList
-        items={items}
+        items={quotedItems}
         storeType={store.type}
         priceDrafts={priceDrafts}
         searchLabel={t('inventory.search')}

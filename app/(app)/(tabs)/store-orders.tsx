@@ -6,15 +6,14 @@ import { NoOwnerOrders } from '@/components/orders/NoOwnerOrders';
 import { OrderTabs } from '@/components/orders/OrderTabs';
 import { OwnerOrderCard } from '@/components/orders/OwnerOrderCard';
 import { OnlineHeader, StoreOfflineBanner } from '@/components/stores/OnlineControls';
-import { Columns } from '@/components/ui/Layout';
 import { getEntryId, List, LoadMoreButton } from '@/components/ui/List';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { SummaryTile } from '@/components/ui/SummaryTile';
+import { SummaryTile, SummaryTilePair } from '@/components/ui/SummaryTile';
 import { formatShelfPrice } from '@/domain/money';
 import { type OrderTab, useOwnerOrders } from '@/hooks/orders/useOwnerOrders';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
-import { useTextLayout } from '@/hooks/useTextScale';
+import { useTextLayout } from '@/hooks/useTextLayout';
 
 function formatCash(paise: number | undefined): string {
   return paise === undefined ? '–' : formatShelfPrice(paise);
@@ -28,10 +27,10 @@ export default function StoreOrdersScreen() {
   // On a short screen the cash goes below the orders, so that Accept needs no scrolling.
   const { isShort } = useTextLayout();
   const cashTiles = (
-    <Columns>
+    <SummaryTilePair>
       <SummaryTile label={t('owner.cashToday')} value={formatCash(cashToday)} />
       <SummaryTile label={t('owner.toCollect')} value={formatCash(cashToCollect)} />
-    </Columns>
+    </SummaryTilePair>
   );
   return (
     <Screen isTab isList header={<OnlineHeader />}>
@@ -40,7 +39,9 @@ export default function StoreOrdersScreen() {
         data={orders}
         keyExtractor={getEntryId}
         // The key keeps a recycled row from inheriting another order's pending action.
-        renderItem={({ item }) => <OwnerOrderCard key={item.id} order={item} now={now} />}
+        renderItem={({ item, index }) => (
+          <OwnerOrderCard listIndex={index} key={item.id} order={item} now={now} />
+        )}
         header={
           <>
             <StoreOfflineBanner />

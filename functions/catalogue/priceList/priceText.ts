@@ -8,7 +8,7 @@ const AMBIGUOUS_DECIMAL = /(?<![\d,])[1-9]\.\d{3}(?!\d)/;
 const AMOUNT_PER_UNIT = /^(.+?) ?(?:\/(?! ?[-=–])| (?:per|prati|for|a|प्रति) ) ?(.+)$/i;
 const AMOUNT_BEFORE_UNIT = /^(.+?) \(?((?:[\d.]+ ?)?[\p{L}\p{M}]+)\.?\)?$/u;
 
-export interface ParsedPrice {
+interface ParsedPrice {
   /** The written number × 100, which is paise if the number is in rupees. */
   hundredths: number;
   hasCurrency: boolean;

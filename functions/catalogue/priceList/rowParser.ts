@@ -16,7 +16,7 @@ const TOTAL_LABEL =
 const LOST_CHARACTERS = /\?{2,}|\uFFFD/;
 const PRICE_HEADER_UNIT = /(?:\/|\bper |प्रति )([^/()]+)\)?(?: ?\(.*\))?$/i;
 
-export interface ParsedRow {
+interface ParsedRow {
   name: string;
   price: number;
   /** Null if the row states no unit. */

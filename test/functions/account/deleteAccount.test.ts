@@ -59,7 +59,7 @@ async function findPersonalValues(role) {
 async function createHistory() {
   const createOrder = (status) => backend.createOrder(customer, store, { status, note: NOTE });
   const { id: orderId } = await createOrder('delivered');
-  await backend.call(customer, 'submitReview', { orderId, stars: 4, text: REVIEW_TEXT });
+  await backend.callFunction(customer, 'submitReview', { orderId, stars: 4, text: REVIEW_TEXT });
   await backend.setOrderStatus(
     await createOrder('received'),
     'rejected',
@@ -67,9 +67,12 @@ async function createHistory() {
   );
   for (const status of ['received', 'accepted']) await createOrder(status);
   for (const user of [customer, store.owner]) {
-    await backend.call(user, 'registerDeviceToken', { token: user.id, platform: 'android' });
+    await backend.callFunction(user, 'registerDeviceToken', {
+      token: user.id,
+      platform: 'android',
+    });
   }
-  await backend.call(store.owner, 'setItemPhoto', {
+  await backend.callFunction(store.owner, 'setItemPhoto', {
     itemId: store.items.Potato.id,
     photo: createPhoto(),
   });
@@ -103,7 +106,7 @@ describe.each([
 
   test('completes after an interruption, without notifying twice', async () => {
     await createHistory();
-    await backend.call(getUser(role), 'deleteAccount', {});
+    await backend.callFunction(getUser(role), 'deleteAccount', {});
     jest.spyOn(backend.db, 'runTransaction').mockRejectedValueOnce(new Error('Interrupted'));
     await expect(purgeAccountData(backend.context, getUser(role).id)).rejects.toThrow(
       'Interrupted',
@@ -201,7 +204,7 @@ test('the Firebase Authentication user is deleted', async () => {
 });
 
 test('the same number starts empty, and a late purge leaves the new account intact', async () => {
-  await backend.call(store.owner, 'deleteAccount', {});
+  await backend.callFunction(store.owner, 'deleteAccount', {});
   const newUser = await signIn(backend, store.owner.phone);
   await purgeAccountData(backend.context, store.owner.id);
 

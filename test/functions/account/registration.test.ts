@@ -19,7 +19,7 @@ const backend = setUpBackend();
 describe('registerStore', () => {
   test('creates an online store and grants the owner role', async () => {
     const user = await backend.createCustomer();
-    const { storeId } = await backend.call(user, 'registerStore', STORE_DETAILS);
+    const { storeId } = await backend.callFunction(user, 'registerStore', STORE_DETAILS);
     const [store] = await backend.listDocuments('stores');
 
     expect(storeSchema.parse(store)).toMatchObject({
@@ -35,7 +35,11 @@ describe('registerStore', () => {
 
   test('ignores a rating or an owner in the request', async () => {
     const user = await backend.createUser();
-    await backend.call(user, 'registerStore', { ...STORE_DETAILS, ratingAvg: 5, ownerId: 'other' });
+    await backend.callFunction(user, 'registerStore', {
+      ...STORE_DETAILS,
+      ratingAvg: 5,
+      ownerId: 'other',
+    });
 
     expect(await backend.listDocuments('stores')).toMatchObject([
       { ratingAvg: 0, ownerId: user.id },
@@ -45,8 +49,8 @@ describe('registerStore', () => {
   test('creates one store for simultaneous calls', async () => {
     const user = await backend.createUser();
     await Promise.all([
-      backend.call(user, 'registerStore', STORE_DETAILS),
-      backend.call(user, 'registerStore', STORE_DETAILS),
+      backend.callFunction(user, 'registerStore', STORE_DETAILS),
+      backend.callFunction(user, 'registerStore', STORE_DETAILS),
     ]);
 
     expect(await backend.listDocuments('stores')).toHaveLength(1);
@@ -59,7 +63,7 @@ describe('registerStore', () => {
     ['phone', '12345'],
     ['lat', 91],
   ])('refuses the %s %j', async (field, value) => {
-    const result = await backend.invoke(await backend.createUser(), 'registerStore', {
+    const result = await backend.getCallResult(await backend.createUser(), 'registerStore', {
       ...STORE_DETAILS,
       [field]: value,
     });
@@ -71,7 +75,7 @@ describe('registerStore', () => {
 describe('registerCustomer', () => {
   test('adds the name and the customer role to an owner', async () => {
     const { owner } = await backend.createStore();
-    await backend.call(owner, 'registerCustomer', { name: ' Ramesh ' });
+    await backend.callFunction(owner, 'registerCustomer', { name: ' Ramesh ' });
 
     expect(await backend.getDocument(`users/${owner.id}`)).toMatchObject({
       name: 'Ramesh',
@@ -81,7 +85,7 @@ describe('registerCustomer', () => {
 
   test('refuses a user who was deleted during the call', async () => {
     const user = await backend.createUser();
-    await backend.call(user, 'deleteAccount', {});
+    await backend.callFunction(user, 'deleteAccount', {});
 
     await expect(registerCustomer(backend.context, { name: 'Ramesh' }, user)).rejects.toThrow(
       'account_required',
@@ -90,7 +94,7 @@ describe('registerCustomer', () => {
 
   test('drops the remaining half of an emoji that a length limit cut', async () => {
     const user = await backend.createUser();
-    await backend.call(user, 'registerCustomer', { name: 'Ramesh🙂'.slice(0, -1) });
+    await backend.callFunction(user, 'registerCustomer', { name: 'Ramesh🙂'.slice(0, -1) });
 
     expect((await backend.getDocument(`users/${user.id}`)).name).toBe('Ramesh');
   });
@@ -98,7 +102,7 @@ describe('registerCustomer', () => {
 
 describe('registerDeviceToken', () => {
   const registerToken = (user, token) =>
-    backend.call(user, 'registerDeviceToken', { token, platform: 'android' });
+    backend.callFunction(user, 'registerDeviceToken', { token, platform: 'android' });
 
   test('keeps one document for each device', async () => {
     const user = await backend.createUser();

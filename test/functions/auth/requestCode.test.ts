@@ -18,7 +18,7 @@ const PHONE = '9876543210';
 const backend = setUpBackend();
 
 function sendRequest(phone = PHONE, ipAddress = '203.0.113.1') {
-  return backend.invoke(undefined, 'requestCode', { phone }, ipAddress);
+  return backend.getCallResult(undefined, 'requestCode', { phone }, ipAddress);
 }
 
 async function requestCodes(count) {
@@ -38,7 +38,7 @@ test('sends a six-digit code to the number with +91', async () => {
 });
 
 test('writes the SMS in Hindi on request', async () => {
-  await backend.call(undefined, 'requestCode', { phone: PHONE, language: 'hi' });
+  await backend.callFunction(undefined, 'requestCode', { phone: PHONE, language: 'hi' });
 
   expect(backend.sentMessages[0].text).toContain('थैला कोड');
 });

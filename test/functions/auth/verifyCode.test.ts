@@ -11,7 +11,7 @@ const PHONE = '9876543210';
 const backend = setUpBackend();
 
 function verifyCode(code, phone = PHONE) {
-  return backend.invoke(undefined, 'verifyCode', { phone, code });
+  return backend.getCallResult(undefined, 'verifyCode', { phone, code });
 }
 
 function getWrongCode(code) {
@@ -106,9 +106,9 @@ describe('the lock', () => {
     backend.advanceClock(MINUTE_MS);
 
     expect(getOutcome(await verifyCode(code))).toBe('number_locked');
-    expect(getOutcome(await backend.invoke(undefined, 'requestCode', { phone: PHONE }))).toBe(
-      'number_locked',
-    );
+    expect(
+      getOutcome(await backend.getCallResult(undefined, 'requestCode', { phone: PHONE })),
+    ).toBe('number_locked');
   });
 
   test('counts failures across a resend', async () => {

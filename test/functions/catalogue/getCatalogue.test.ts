@@ -25,7 +25,9 @@ function sortRows(rows) {
 }
 
 async function getCatalogueRows(store) {
-  return sortRows((await backend.call(store.owner, 'getCatalogue', { storeId: store.id })).rows);
+  return sortRows(
+    (await backend.callFunction(store.owner, 'getCatalogue', { storeId: store.id })).rows,
+  );
 }
 
 async function readItemRows(store) {
@@ -62,7 +64,7 @@ test("returns only the store's own items, without tombstones", async () => {
 
 test('the cursor stays a margin behind server time', async () => {
   const store = await backend.createStore();
-  const { cursor } = await backend.call(store.owner, 'getCatalogue', { storeId: store.id });
+  const { cursor } = await backend.callFunction(store.owner, 'getCatalogue', { storeId: store.id });
 
   expect(cursor).toBeLessThanOrEqual(Date.now() - SYNC_MARGIN_MS);
 });
@@ -142,7 +144,9 @@ test('equals plain reads under random edits, deletions, repacks and cold starts'
     numRuns: 16,
     unbiased: true,
   })) {
-    const { cursor } = await backend.call(store.owner, 'getCatalogue', { storeId: store.id });
+    const { cursor } = await backend.callFunction(store.owner, 'getCatalogue', {
+      storeId: store.id,
+    });
     const fields = isDelayedCommit
       ? { ...edit, updatedAt: Timestamp.fromMillis(cursor + 1) }
       : edit;

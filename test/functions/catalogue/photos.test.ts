@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 function setPhoto(photo, user = store.owner) {
-  return backend.invoke(user, 'setItemPhoto', { itemId: store.items.Potato.id, photo });
+  return backend.getCallResult(user, 'setItemPhoto', { itemId: store.items.Potato.id, photo });
 }
 
 async function listPhotoIds() {

@@ -9,7 +9,7 @@ const CSV = 'Item Name,Selling Price,Unit\nOnion,35,1 kg\n';
 const backend = setUpBackend();
 
 function previewPriceList(user, text) {
-  return backend.invoke(user, 'previewPriceList', {
+  return backend.getCallResult(user, 'previewPriceList', {
     fileName: 'prices.csv',
     base64: Buffer.from(text).toString('base64'),
     options: {},

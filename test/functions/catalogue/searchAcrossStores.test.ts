@@ -16,11 +16,17 @@ beforeEach(async () => {
 });
 
 function searchItems(stores, query) {
-  return backend.call(customer, 'searchItems', { storeIds: stores.map(({ id }) => id), query });
+  return backend.callFunction(customer, 'searchItems', {
+    storeIds: stores.map(({ id }) => id),
+    query,
+  });
 }
 
 function compareStores(stores, basket) {
-  return backend.call(customer, 'compareStores', { storeIds: stores.map(({ id }) => id), basket });
+  return backend.callFunction(customer, 'compareStores', {
+    storeIds: stores.map(({ id }) => id),
+    basket,
+  });
 }
 
 describe('searchItems', () => {
@@ -92,7 +98,7 @@ describe('compareStores', () => {
     const listText = 'aloo\n'.repeat(MAX_ORDER_LINES + 1);
 
     expect(
-      await backend.invoke(customer, 'compareStores', {
+      await backend.getCallResult(customer, 'compareStores', {
         storeIds: [store.id],
         basket: { listText },
       }),

@@ -13,11 +13,11 @@ beforeEach(async () => {
 });
 
 function placeOrder(fields = {}) {
-  return backend.invoke(customer, 'placeOrder', { ...request, ...fields });
+  return backend.getCallResult(customer, 'placeOrder', { ...request, ...fields });
 }
 
 function resolveRequest(user = customer) {
-  return backend.call(user, 'resolveOrderRequest', { requestId: request.requestId });
+  return backend.callFunction(user, 'resolveOrderRequest', { requestId: request.requestId });
 }
 
 describe('a repeated request id', () => {

@@ -16,13 +16,13 @@ beforeEach(async () => {
 /** Takes one order through five changes, and returns its notification requests in order. */
 async function runOrderLifecycle() {
   const order = await backend.createOrder(customer, store, { status: 'accepted' });
-  await backend.call(store.owner, 'reduceOrderLine', {
+  await backend.callFunction(store.owner, 'reduceOrderLine', {
     orderId: order.id,
     itemId: store.items.Tomato.id,
     quantity: 0,
     markOutOfStock: false,
   });
-  await backend.call(store.owner, 'recordDeliveryFailure', {
+  await backend.callFunction(store.owner, 'recordDeliveryFailure', {
     orderId: order.id,
     reason: 'nobody_home',
   });

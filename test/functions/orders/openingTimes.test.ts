@@ -28,7 +28,7 @@ beforeEach(async () => {
 async function placeOrderAt(scheduleName, time) {
   await backend.updateStore(store, SCHEDULES[scheduleName]);
   backend.setClock(parseIndiaTime(time));
-  return backend.invoke(customer, 'placeOrder', backend.buildOrderRequest(customer, store));
+  return backend.getCallResult(customer, 'placeOrder', backend.buildOrderRequest(customer, store));
 }
 
 test.each([

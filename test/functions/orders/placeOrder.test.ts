@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 function placeOrder(fields = {}) {
-  return backend.invoke(customer, 'placeOrder', {
+  return backend.getCallResult(customer, 'placeOrder', {
     ...backend.buildOrderRequest(customer, store),
     ...fields,
   });
@@ -130,7 +130,7 @@ describe('the parties', () => {
   });
 
   test('a deleted store refuses', async () => {
-    await backend.call(store.owner, 'deleteAccount', {});
+    await backend.callFunction(store.owner, 'deleteAccount', {});
 
     expect(await placeOrder()).toEqual(createErrorResult('store_deleted'));
   });

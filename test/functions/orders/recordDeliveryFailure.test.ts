@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 function recordFailure(order, user = store.owner) {
-  return backend.invoke(user, 'recordDeliveryFailure', {
+  return backend.getCallResult(user, 'recordDeliveryFailure', {
     orderId: order.id,
     reason: 'nobody_home',
   });

@@ -16,7 +16,7 @@ function reduceLine(
   quantity,
   { user = store.owner, markOutOfStock = false } = {},
 ) {
-  return backend.invoke(user, 'reduceOrderLine', {
+  return backend.getCallResult(user, 'reduceOrderLine', {
     orderId: order.id,
     itemId: store.items[itemName].id,
     quantity,

@@ -17,7 +17,7 @@ function createDeliveredOrder() {
 }
 
 function submitReview(order, { userId = order.customerId, ...fields } = {}) {
-  return backend.invoke({ id: userId }, 'submitReview', {
+  return backend.getCallResult({ id: userId }, 'submitReview', {
     orderId: order.id,
     stars: 4,
     text: 'ताज़ा सब्ज़ी',
@@ -85,7 +85,7 @@ test("only the order's customer can review it", async () => {
 
 test('a deleted store cannot be reviewed', async () => {
   const order = await createDeliveredOrder();
-  await backend.call(store.owner, 'deleteAccount', {});
+  await backend.callFunction(store.owner, 'deleteAccount', {});
 
   expect(await submitReview(order)).toEqual(createErrorResult('store_deleted'));
 });

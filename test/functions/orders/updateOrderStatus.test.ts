@@ -39,7 +39,7 @@ function updateStatus(
   status,
   { userId = order[`${ACTORS_BY_TARGET[status]}Id`], ...fields } = {},
 ) {
-  return backend.invoke({ id: userId }, 'updateOrderStatus', {
+  return backend.getCallResult({ id: userId }, 'updateOrderStatus', {
     orderId: order.id,
     status,
     reason: 'closing_now',

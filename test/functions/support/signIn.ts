@@ -1,5 +1,5 @@
 export async function requestCode(backend, phone) {
-  await backend.call(undefined, 'requestCode', { phone });
+  await backend.callFunction(undefined, 'requestCode', { phone });
   return backend.sentMessages.at(-1).code;
 }
 
@@ -10,7 +10,7 @@ export function getTokenUserId(token) {
 /** Signs in with the code that the SMS sender received, and returns the user. */
 export async function signIn(backend, phone) {
   const code = await requestCode(backend, phone);
-  const { token } = await backend.call(undefined, 'verifyCode', { phone, code });
+  const { token } = await backend.callFunction(undefined, 'verifyCode', { phone, code });
   const id = getTokenUserId(token);
   return { ...(await backend.getDocument(`users/${id}`)), id };
 }

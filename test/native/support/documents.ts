@@ -50,6 +50,7 @@ export const ITEM = {
   unit: '1 kg',
   photoId: 'photo1',
   inStock: true,
+  isLoose: false,
 };
 
 const RECEIVED_ORDER = {

@@ -3,10 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/frame/Screen';
 import { ReviewCard } from '@/components/stores/ReviewCard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Columns } from '@/components/ui/Layout';
 import { getEntryId, List, LoadMoreButton } from '@/components/ui/List';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { SummaryTile } from '@/components/ui/SummaryTile';
+import { SummaryTile, SummaryTilePair } from '@/components/ui/SummaryTile';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useLocale } from '@/hooks/useLocale';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -27,10 +26,10 @@ export default function ReviewsScreen() {
         header={
           store &&
           store.ratingCount > 0 && (
-            <Columns>
+            <SummaryTilePair>
               <SummaryTile label={t('reviews.average')} value={store.ratingAvg.toFixed(1)} />
               <SummaryTile label={t('reviews.count')} value={String(store.ratingCount)} />
-            </Columns>
+            </SummaryTilePair>
           )
         }
         emptyState={

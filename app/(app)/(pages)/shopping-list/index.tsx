@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { StepProgress } from '@/components/ui/StepProgress';
 import { TextField } from '@/components/ui/TextField';
 import { shoppingListSchema } from '@/domain/orders/forms';
+import { useConfirmedAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { shoppingListState } from '@/state/cart';
 
@@ -15,6 +16,11 @@ export default function ShoppingListScreen() {
   const { text } = shoppingListState.useStore();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const issue = shoppingListSchema.safeParse(text).error?.issues[0]?.message;
+
+  const clearList = useConfirmedAction(
+    { title: t('list.clearTitle'), confirmLabel: t('list.clear') },
+    () => shoppingListState.update({ text: '' }),
+  );
 
   function findStores() {
     setHasSubmitted(true);
@@ -40,6 +46,7 @@ export default function ShoppingListScreen() {
         onChangeText={(newText) => shoppingListState.update({ text: newText })}
       />
       <Banner tone="notice" icon="mic" title={t('list.dictationHint')} />
+      {text !== '' && <Button variant="link" label={t('list.clear')} onPress={clearList.run} />}
     </Screen>
   );
 }

@@ -6,14 +6,16 @@ import { ListMatchCard } from '@/components/search/ListMatchCard';
 import { Button } from '@/components/ui/Button';
 import { StepProgress } from '@/components/ui/StepProgress';
 import { Heading } from '@/components/ui/Text';
-import { calculateCartTotal } from '@/domain/cart/cart';
+import { addToLines, calculateCartTotal, type CartStore } from '@/domain/cart/cart';
 import { formatRupees } from '@/domain/money';
-import { useCartActions } from '@/hooks/cart/useCartActions';
+import { useFillCart } from '@/hooks/cart/useFillCart';
 import { useListMatches } from '@/hooks/cart/useListMatches';
 import { useCatalogue } from '@/hooks/catalogue/useCatalogue';
+import { useAction } from '@/hooks/useAction';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useLocale } from '@/hooks/useLocale';
 import { createStoreQuery } from '@/services/stores';
+import { cartState } from '@/state/cart';
 
 export default function ListMatchesScreen() {
   const { t } = useLocale();
@@ -21,7 +23,20 @@ export default function ListMatchesScreen() {
   const storeQuery = useLiveQuery(createStoreQuery(storeId));
   const catalogue = useCatalogue(storeId);
   const { matches, contents, setChoice } = useListMatches(catalogue.data);
-  const { fillCart } = useCartActions();
+  const fillCart = useFillCart();
+  const addToCart = useAction((store: CartStore) => {
+    const cart = cartState.getState();
+    if (cart.store?.id !== store.id) return fillCart(store, contents);
+    return fillCart(
+      store,
+      {
+        ...cart,
+        missingNames: contents.missingNames,
+        lines: contents.lines.reduce(addToLines, cart.lines),
+      },
+      true,
+    );
+  });
   const store = storeQuery.data;
   const items = catalogue.data;
   if (!store || !items)
@@ -31,7 +46,7 @@ export default function ListMatchesScreen() {
   return (
     <Screen
       title={t('list.check')}
-      footer={<Button label={label} onPress={() => fillCart(store, contents)} />}
+      footer={<Button label={label} onPress={() => addToCart.run(store)} />}
     >
       <StepProgress step={3} stepCount={3} />
       <Heading>{store.name}</Heading>
