@@ -10,10 +10,6 @@ const DISPOSE_DELAY_MS = SECOND_MS;
 
 const storesByKey = new Map<string, QueryStore<unknown>>();
 
-function hasLiveQuery(): boolean {
-  return [...storesByKey.values()].some((store) => store.getState().status === 'live');
-}
-
 /** Holds one query's state, and its server subscription while it has listeners. */
 class QueryStore<Data> {
   private state: QueryState<Data> = { data: undefined, status: 'loading' };
@@ -85,11 +81,7 @@ class QueryStore<Data> {
           update({ data, status: 'live' });
           void writeCacheEntry(query.key, query.serialize?.(data) ?? data, query.isPinned);
         },
-        onDisconnect: () => {
-          // While connected, the SDK still answers a new listener from its memory cache first.
-          const isAwaitingServer = this.state.status === 'loading' && hasLiveQuery();
-          if (!isAwaitingServer) update({ status: 'disconnected' });
-        },
+        onDisconnect: () => update({ status: 'disconnected' }),
         onError: (error) => update({ status: 'failed', error }),
       },
       this.state.data,
