@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import { AppError, type ErrorDetails } from '@/domain/api/errors';
-import { MAX_CATALOGUE_ITEMS, MAX_ORDER_LINES, MAX_WAITING_ORDERS } from '@/domain/limits';
+import {
+  DELIVERY_RADIUS_KM,
+  MAX_CATALOGUE_ITEMS,
+  MAX_ORDER_LINES,
+  MAX_WAITING_ORDERS,
+} from '@/domain/limits';
 
 import { formatDateTime } from './dates';
 import { formatDistance } from './formatters';
@@ -26,9 +31,9 @@ export function describeErrorDetails(t: TFunction, details: ErrorDetails): strin
     case 'store_closed':
       return t('errors.codes.store_closed', { time: formatDateTime(t, details.opensAt) });
     case 'address_too_far':
-      // Rounded up, so that 5.02 km does not read as the allowed 5.0 km.
+      // 5.02 km must not read as the allowed 5.0 km.
       return t('errors.codes.address_too_far', {
-        distance: formatDistance(t, Math.ceil(details.distanceKm * 10) / 10),
+        distance: formatDistance(t, Math.max(details.distanceKm, DELIVERY_RADIUS_KM + 0.1)),
       });
     case 'status_conflict':
       return t(`errors.statusConflict.${details.status}`);

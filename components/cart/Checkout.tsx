@@ -64,15 +64,7 @@ export function Checkout({ cartStore }: { cartStore: CartStore }) {
           message={formatItemNames(cart.missingNames, language)}
         />
       )}
-      {hasUnavailableLines && (
-        <Button
-          variant="brand"
-          label={t('move.title')}
-          onPress={() =>
-            router.push({ pathname: '/other-stores', params: { storeId: cartStore.id } })
-          }
-        />
-      )}
+
       <Row
         className="-my-2"
         trailing={
@@ -99,6 +91,15 @@ export function Checkout({ cartStore }: { cartStore: CartStore }) {
           onResolve={checkout.resolveConflict}
         />
       ))}
+      {hasUnavailableLines && (
+        <Button
+          variant="brand"
+          label={t('move.title')}
+          onPress={() =>
+            router.push({ pathname: '/other-stores', params: { storeId: cartStore.id } })
+          }
+        />
+      )}
       <Card isSoft testID="cart-total">
         <View>
           <Row

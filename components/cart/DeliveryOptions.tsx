@@ -27,6 +27,7 @@ export function DeliveryOptions({
     <>
       <Card>
         <Row
+          className="-my-2"
           leading={<Icon name="map-pin" />}
           trailing={
             <Button
@@ -38,8 +39,8 @@ export function DeliveryOptions({
           }
         >
           <Text weight="semibold">{address?.label ?? t('address.choose')}</Text>
-          {address && <AddressLines address={address} />}
         </Row>
+        {address && <AddressLines address={address} />}
       </Card>
       <TextField
         multiline

@@ -80,7 +80,7 @@ export function Screen({
   const footerView = footer && (
     <View
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      className="gap-2 bg-page px-gutter pb-4 pt-2"
+      className="gap-2 border-t border-hairline bg-page px-gutter pb-4 pt-3"
     >
       {footer}
     </View>

@@ -16,7 +16,8 @@ import { Caption, Text } from '../ui/Text';
 import { BareInput, FieldError } from '../ui/TextField';
 import { ItemTile } from './ItemTile';
 
-const INPUT_WIDTH = 108;
+const INPUT_WIDTHS = { usual: 108, long: 132 };
+const MAX_USUAL_PRICE_LENGTH = 5;
 
 interface PriceRowProps {
   /** A starter item, whose price is 0, also gets a checkbox. */
@@ -41,6 +42,9 @@ export const PriceRow = memo(function PriceRow({
   const { textScale } = useTextLayout();
   const name = getItemDisplayName(item.name, language);
   const isStarter = item.price === 0;
+  const priceText = draft ?? (isStarter ? '' : formatPriceInput(item.price));
+  const inputWidth =
+    priceText.length > MAX_USUAL_PRICE_LENGTH ? INPUT_WIDTHS.long : INPUT_WIDTHS.usual;
   const parsed = draft === undefined ? undefined : priceInputSchema.safeParse(draft);
   const isChanged = parsed !== undefined && parsed.data !== item.price;
   const previousPrice =
@@ -78,7 +82,7 @@ export const PriceRow = memo(function PriceRow({
         trailing={
           <View
             className={`min-h-14 max-w-full flex-row items-center gap-1 rounded-control px-3 ${isChanged ? 'border-2 border-ink bg-tint' : 'border border-field'}`}
-            style={{ width: INPUT_WIDTH * textScale }}
+            style={{ width: inputWidth * textScale }}
           >
             <Text weight="semibold">₹</Text>
             <BareInput
@@ -89,8 +93,8 @@ export const PriceRow = memo(function PriceRow({
               inputMode="decimal"
               enterKeyHint="next"
               submitBehavior="submit"
-              selectTextOnFocus
-              value={draft ?? (isStarter ? '' : formatPriceInput(item.price))}
+              selectTextOnFocus={!isStarter}
+              value={priceText}
               onChangeText={(text) => onChangeDraft(item.id, text)}
               onSubmitEditing={() => onNext(item)}
             />

@@ -8,6 +8,7 @@ import { openOrder } from '@/hooks/navigation';
 import { useRecentOrders } from '@/hooks/orders/useRecentOrders';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { formatPartyName } from '@/translation/formatters';
 import { formatLineSummary } from '@/translation/orderText';
 
@@ -18,6 +19,7 @@ import { Text } from '../ui/Text';
 
 function ActiveOrderCard({ order }: { order: Order }) {
   const { t } = useLocale();
+  const { isNarrow } = useTextLayout();
   const status = getDisplayStatus(order);
   return (
     <Pressable
@@ -26,7 +28,7 @@ function ActiveOrderCard({ order }: { order: Order }) {
       onPress={() => openOrder(order, 'customer')}
       className="flex-row items-center gap-3 rounded-control bg-ink px-4 py-2.5 active:opacity-70"
     >
-      <Icon name="package" color="brand" />
+      {!isNarrow && <Icon name="package" color="brand" />}
       <View className="flex-1">
         <Text weight="semibold" color="brand">
           {t(`orders.headline.${status}`)}

@@ -6,7 +6,9 @@ import { startDevApp } from '../startDevApp';
 import { browserNotifications } from './browserNotifications';
 import { browserSharing, pickBrowserFile } from './browserSharing';
 import { DrawnPinMap } from './DrawnPinMap';
+import { ignoreBlockedAudio } from './ignoreBlockedAudio';
 
+ignoreBlockedAudio();
 startDevApp({
   host: LOOPBACK_HOST,
   ports: getPorts(Number(location.port) - DEV_APP_PORT),

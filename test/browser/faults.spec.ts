@@ -90,7 +90,8 @@ test('a network that accepts requests and never answers ends in a message with a
   await expect(getText(page, 'This did not load')).toBeVisible();
 
   await page.unroute(isBackendUrl);
-  await pressButton(page, /^Internet too weak/);
+  // The app may reconnect by itself first, which removes the button.
+  await getButton(page, /^Internet too weak/).evaluateAll((buttons) => buttons[0]?.click());
   await expect(getText(page, store.name)).toBeVisible();
 });
 

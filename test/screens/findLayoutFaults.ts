@@ -137,6 +137,8 @@ export function findLayoutFaults(language) {
       faults.push(`small target (${width} × ${height}): ${name}`);
     checkTranslation(name);
     if (target.value) checkLegibility(target, name);
+    if (target.inputMode === 'decimal' && target.scrollWidth > target.clientWidth + TOLERANCE)
+      faults.push(`clipped: ${name}`);
     if (target.placeholder)
       checkLegibility(target, name, getComputedStyle(target, '::placeholder').color);
   }

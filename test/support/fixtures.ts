@@ -80,7 +80,7 @@ export const test = base.extend({
       await context.addInitScript(recordDeviceCalls);
       context.on('page', terminateChannelsOnUnload);
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       if (user) await installSession(page, backend, user, role);
       await beforeLoad?.(page);
       await page.goto(path);

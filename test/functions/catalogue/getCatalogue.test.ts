@@ -48,6 +48,7 @@ function buildLargeCatalogue(cursor) {
     unit: '5 किलो',
     photoId: null,
     inStock: true,
+    isLoose: false,
   }));
   return { items, cursor };
 }

@@ -19,6 +19,7 @@ export default function ReviewsScreen() {
   return (
     <Screen isList title={t('reviews.title')}>
       <List
+        tabIndex={0}
         separator="gap"
         data={reviews.data}
         keyExtractor={getEntryId}
