@@ -20,7 +20,13 @@ const SUITES = {
   },
   browser: { command: 'playwright test --project=browser', needsEmulators: true, needsApp: true },
   indexes: { command: 'tsx test/indexes/checkIndexes.ts', needsEmulators: true },
-  screens: { command: 'playwright test --project=screens', needsEmulators: true, needsApp: true },
+  // The Firestore emulator slows down with each page load, so it restarts between these shards.
+  screens: {
+    command: 'playwright test --project=screens --pass-with-no-tests',
+    needsEmulators: true,
+    needsApp: true,
+    shardCount: 4,
+  },
   stress: { command: 'tsx test/stress/main.ts', needsEmulators: true },
   mutations: { command: 'tsx test/rules/mutateRules.ts', needsEmulators: true },
   bench: { command: 'tsx test/bench/main.ts', needsEmulators: true, needsApp: true },
@@ -42,22 +48,25 @@ async function main() {
   if (needsApp) getChromiumLaunchOptions();
 
   const functionsEntry = path.join(ROOT_DIRECTORY, 'dev/functions/testEntry.ts');
-  const [emulators] = await Promise.all([
-    suites.some((suite) => suite.needsEmulators)
-      ? startEmulators({ ports: TEST_PORTS, functionsEntry })
-      : undefined,
+  const startTestEmulators = () => startEmulators({ ports: TEST_PORTS, functionsEntry });
+  let [emulators] = await Promise.all([
+    suites.some((suite) => suite.needsEmulators) ? startTestEmulators() : undefined,
     needsApp && serveWebBuild(),
   ]);
 
   const failedSuiteNames = [];
-  for (const { name, command } of suites) {
+  for (const { name, command, shardCount = 1 } of suites) {
     const [file, ...args] = command.split(' ');
-    const { failed } = await execa(file, [...args, ...runnerArgs], {
-      stdio: 'inherit',
-      preferLocal: true,
-      reject: false,
-    });
-    if (failed) failedSuiteNames.push(name);
+    for (let shard = 1; shard <= shardCount; shard++) {
+      if (shard > 1) emulators = await emulators.stop().then(startTestEmulators);
+      const shardArgs = shardCount > 1 ? [`--shard=${shard}/${shardCount}`] : [];
+      const { failed } = await execa(file, [...args, ...shardArgs, ...runnerArgs], {
+        stdio: 'inherit',
+        preferLocal: true,
+        reject: false,
+      });
+      if (failed) failedSuiteNames.push(name);
+    }
   }
 
   await emulators?.stop();
