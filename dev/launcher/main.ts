@@ -64,11 +64,14 @@ Ctrl-C saves the data to dev/.data and stops.
     isForPhone ? 'dev/phone' : 'dev/browser',
     ['start', '--port', String(ports.app)],
     {
-      stdio: ['ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', 'pipe', 'inherit'],
       reject: false,
       env: { EXPO_PUBLIC_EMULATOR_HOST: appHost, REACT_NATIVE_PACKAGER_HOSTNAME: appHost },
     },
   );
+
+  // On a terminal, Expo would list key commands that it cannot receive here.
+  expo.stdout?.pipe(process.stdout);
 
   await Promise.race([expo, emulators.exited]);
   expo.kill();
