@@ -1,5 +1,5 @@
 export const en = {
-  tagline: 'Your neighbourhood shops, at their own prices. Pay cash at the door.',
+  tagline: 'Your local shops, at their own prices. Pay cash at the door.',
   shop: 'I want to shop',
   ownStore: 'I own a store',
   phoneTitle: 'Your number',
