@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
-import { once } from 'es-toolkit';
+import { omit, once } from 'es-toolkit';
 import execa from 'execa';
 
 import { HASH_SECRET_NAME } from '@/functions/settings';
@@ -57,7 +57,7 @@ async function prepareRuntimeDirectory({
 /** Starts the Auth, Firestore and Functions emulators, and resolves when they are ready. */
 export async function startEmulators(options: EmulatorOptions) {
   const { ports, dataDirectory, onOutputLine } = options;
-  await requireFreePorts(Object.values(ports));
+  await requireFreePorts(Object.values(omit(ports, ['app'])));
   const directory = await prepareRuntimeDirectory(options);
   const env = {
     ...process.env,

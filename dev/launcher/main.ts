@@ -14,7 +14,7 @@ import { describeOwnerPhones, seedNeighbourhood } from '../seedNeighbourhood';
 import { getAdminEnvironment } from './adminEnvironment';
 import { startEmulators } from './emulators';
 import { runExpo } from './expo';
-import { exitWithMessage } from './prerequisites';
+import { exitWithMessage, requireFreePorts } from './prerequisites';
 
 function getLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
@@ -40,6 +40,7 @@ async function main(): Promise<void> {
 
   const phoneUrl = `exp://${appHost}:${ports.app}`;
 
+  await requireFreePorts([ports.app]);
   console.log('Starting the Firebase emulators…');
   const emulators = await startEmulators({
     ports,
