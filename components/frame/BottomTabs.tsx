@@ -8,8 +8,7 @@ import { useTextLayout } from '@/hooks/useTextLayout';
 const MAX_LABEL_SCALE = 1.2;
 
 export function BottomTabs({ state, descriptors, navigation, insets }: BottomTabBarProps) {
-  const fontSize =
-    FONT_SIZES.small * Math.min(Math.max(useTextLayout().textScale, 1), MAX_LABEL_SCALE);
+  const fontSize = FONT_SIZES.small * Math.min(useTextLayout().textScale, MAX_LABEL_SCALE);
   return (
     <View className="bg-page">
       <View

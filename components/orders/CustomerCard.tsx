@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { getOrderPin, type Order } from '@/domain/orders/order';
+import { getOrderPin, getPhoneToCall, type Order } from '@/domain/orders/order';
 import { formatPhone } from '@/domain/phone';
 import { useContactActions } from '@/hooks/useContactActions';
 import { useLocale } from '@/hooks/useLocale';
@@ -30,7 +30,7 @@ export function CustomerCard({ order }: { order: Order }) {
             <Button
               icon="phone"
               label={t('common.call')}
-              onPress={() => callPhone(order.contactPhone || order.customerPhone)}
+              onPress={() => callPhone(getPhoneToCall(order))}
             />
             <Button
               variant="outline"

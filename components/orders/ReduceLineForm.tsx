@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { formatAmount } from '@/domain/catalogue/units';
 import { formatRupees } from '@/domain/money';
-import type { Order, OrderLine } from '@/domain/orders/order';
+import { getPhoneToCall, type Order, type OrderLine } from '@/domain/orders/order';
 import { useAction } from '@/hooks/useAction';
 import { useContactActions } from '@/hooks/useContactActions';
 import { useLocale } from '@/hooks/useLocale';
@@ -48,7 +48,7 @@ export function ReduceLineForm({
             size="compact"
             variant="outline"
             label={t('common.call')}
-            onPress={() => callPhone(order.contactPhone || order.customerPhone)}
+            onPress={() => callPhone(getPhoneToCall(order))}
           />
         </Banner>
       )}

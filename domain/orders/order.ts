@@ -115,6 +115,10 @@ export function canReviewOrder({ status, reviewed, ownerId, customerId }: Order)
   );
 }
 
+export function getPhoneToCall({ contactPhone, customerPhone }: Order): string {
+  return contactPhone || customerPhone;
+}
+
 export function getOrderPin({ lat, lng }: Order): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
