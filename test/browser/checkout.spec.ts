@@ -259,7 +259,7 @@ test('a link from beyond 5 km opens the store, and the cart says why it cannot d
   openApp,
 }) => {
   const customer = await backend.createCustomer({
-    address: offsetCoordinates(backend.center, 6.95, 0),
+    address: offsetCoordinates(backend.center, 7, 0),
   });
   const page = await openApp(customer, `/s/${store.shareSlug}`);
   await addDefaultItems(page);
